@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+
+/**
+ * Who may make a call. For `member` and `organizer`, the path's first parameter (`teamId`,
+ * `eventId` or `threadId`) names the team, and the server checks it before any handler runs.
+ */
+export type Access = 'public' | 'user' | 'member' | 'organizer';
+
+export interface Call {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Below `/api/v1`. A parameter whose name ends in `Id` must be a UUID. */
+  path: string;
+  summary: string;
+  access: Access;
+  query?: z.ZodObject;
+  /** JSON by default; `upload` is one multipart field named `file`. */
+  body?: z.ZodType | 'upload';
+  /** What `data` holds; `file` is a download with no envelope. Left out, `data` is null. */
+  output?: z.ZodType | 'file';
+}
+
+export type CallTable = Record<string, Call>;
+
+export type PathParams<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Record<Name, string> & PathParams<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Record<Name, string>
+    : Record<never, string>;
