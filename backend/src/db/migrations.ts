@@ -8,6 +8,9 @@ import { selectRows } from './rawRows';
 /** Any number that no other program on the same database locks. This one spells "turn". */
 const MIGRATION_LOCK = 0x7475726e;
 
+/** Holds socket events that are too large for NOTIFY, for seconds. No part of the product's data. */
+export const SOCKET_RELAY_TABLE = 'relay.socket_events';
+
 /** The migrations of this release, oldest first. One is known by its `folderMillis`. */
 export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
@@ -40,6 +43,9 @@ export async function migrate(db: Database, target = Infinity): Promise<void> {
     await tx.execute(sql`create schema if not exists drizzle`);
     await tx.execute(sql`create table if not exists drizzle.__drizzle_migrations
       (id serial primary key, hash text not null, created_at bigint)`);
+    await tx.execute(sql`create schema if not exists relay`);
+    await tx.execute(sql`create table if not exists ${sql.raw(SOCKET_RELAY_TABLE)}
+      (id bigserial primary key, created_at timestamptz default now(), payload bytea)`);
     const version = await schemaVersion(tx);
     refuseNewerSchema(version);
     for (const { sql: statements, hash, folderMillis } of knownMigrations()) {

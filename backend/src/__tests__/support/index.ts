@@ -1,0 +1,19 @@
+import { startServer, type ServerOptions, type TestServer } from './server';
+
+export * from './client';
+export * from './clock';
+export * from './inbox';
+export * from './people';
+export * from './server';
+export * from './socket';
+export * from './waitFor';
+
+/** One server for all the tests of a Jest file. Its fields are there once the first test runs. */
+export function serverForFile(options?: ServerOptions): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startServer(options));
+  });
+  afterAll(() => server.stop());
+  return server;
+}

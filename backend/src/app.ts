@@ -1,0 +1,134 @@
+import { createServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import { WEB_DIR } from './config/paths';
+import { withListeningPort, type Settings } from './config/settings';
+import type { Engine } from './db/engine';
+import { SOCKET_RELAY_TABLE } from './db/migrations';
+import { openDatabase } from './db/open';
+import { createFolderMail } from './gateways/folderMail';
+import { createLocalPush } from './gateways/push';
+import { createSmtpMail } from './gateways/smtpMail';
+import { jobs } from './jobs';
+import { createJobRunner, type JobRunner } from './jobs/runner';
+import { errorHandler } from './middleware/errorHandler';
+import { limitRequests, REQUESTS_PER_MINUTE } from './middleware/rateLimits';
+import { apiHeaders, pageHeaders } from './middleware/securityHeaders';
+import { createApiRouter } from './routes/api';
+import { createAppLinksRouter } from './routes/appLinks.routes';
+import { health } from './routes/health.routes';
+import { createWebRouter } from './routes/web.routes';
+import type { Context } from './services/context';
+import { loadSecrets } from './services/secrets.service';
+import { createRealtime, createSocketServer, serveSockets } from './socket';
+import type { Clock } from './utils/clock';
+import { drain, listen } from './utils/httpServer';
+import { createLogger, type Logger } from './utils/logger';
+
+export interface AppOptions {
+  settings: Settings;
+  clock?: Clock;
+  log?: Logger;
+  /** A migrated database, in place of the one that the settings name. The app closes it. */
+  engine?: Engine;
+  /** Pages to serve beside the product's own. */
+  pages?: RequestHandler;
+}
+
+export interface RunningApp {
+  /** Where it listens. Links use `context.settings.publicUrl`. */
+  url: string;
+  context: Context;
+  /** The timers of the background jobs, which run from the start. */
+  jobTimers: Pick<JobRunner, 'start' | 'stop'>;
+  /** Does the work that is due, by running each job once, in order. */
+  runJobs(): Promise<void>;
+  /** Finishes the requests and mail that are under way, then closes everything. */
+  stop(): Promise<void>;
+}
+
+function mountRoutes(app: Express, context: Context, pages?: RequestHandler): void {
+  const { settings } = context;
+  const limit = (perMinute: number): RequestHandler =>
+    limitRequests(perMinute, settings.rateLimitFactor);
+
+  app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustProxy);
+  app.use(compression());
+
+  app.get('/api/v1/health', apiHeaders, health(context));
+  app.post('/api/v1/auth/code', limit(REQUESTS_PER_MINUTE.signInCodes));
+  app.use('/api/v1', apiHeaders, limit(REQUESTS_PER_MINUTE.api), createApiRouter(context));
+
+  app.use(pageHeaders(settings.publicUrl), limit(REQUESTS_PER_MINUTE.pages));
+  app.use('/.well-known', createAppLinksRouter(settings));
+  if (pages) app.use(pages);
+  app.use(createWebRouter(WEB_DIR));
+  app.use(errorHandler(context.log));
+}
+
+async function startOn(engine: Engine, log: Logger, options: AppOptions): Promise<RunningApp> {
+  const { db, pool } = engine;
+  const secrets = await loadSecrets(db);
+  const app = express();
+  const server = createServer(app);
+  const { url, port } = await listen(server, options.settings);
+  const settings = withListeningPort(options.settings, port);
+
+  const io = createSocketServer(server);
+  if (pool) {
+    const onError = (err: Error): void => log.warn({ err }, 'A live update was not passed on');
+    io.adapter(createAdapter(pool, { tableName: SOCKET_RELAY_TABLE, errorHandler: onError }));
+  }
+  const realtime = createRealtime(io);
+  const context: Context = {
+    db,
+    settings,
+    clock: options.clock ?? { now: () => new Date() },
+    log,
+    mail: settings.smtpUrl
+      ? createSmtpMail(settings.smtpUrl, settings.mailFrom)
+      : createFolderMail(settings.dataDir, settings.mailFrom),
+    realtime,
+    push: createLocalPush(realtime),
+    secrets,
+  };
+  serveSockets(io, context);
+  mountRoutes(app, context, options.pages);
+
+  const upkeep = { name: 'database upkeep', everyMs: 10 * 60_000, run: engine.maintain };
+  const runner = createJobRunner([...jobs, upkeep], context);
+  runner.start();
+
+  async function stop(): Promise<void> {
+    const drained = drain(server);
+    // Closing the transports, unlike a disconnect, makes clients reconnect to the next process.
+    io.engine.close();
+    await Promise.all([drained, runner.stop()]);
+    await io.close();
+    await context.mail.close();
+    await engine.close();
+  }
+  let stopped: Promise<void> | undefined;
+
+  return {
+    url,
+    context,
+    jobTimers: runner,
+    async runJobs() {
+      for (const job of jobs) await runner.run(job);
+    },
+    stop: () => (stopped ??= stop()),
+  };
+}
+
+export async function startApp(options: AppOptions): Promise<RunningApp> {
+  const log = options.log ?? createLogger(options.settings.logLevel);
+  const engine = options.engine ?? (await openDatabase(options.settings, log));
+  try {
+    return await startOn(engine, log, options);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+}

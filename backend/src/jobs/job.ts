@@ -1,0 +1,9 @@
+import type { Context } from '../services/context';
+
+export interface Job {
+  name: string;
+  /** The pause between the end of one run and the start of the next. */
+  everyMs: number;
+  /** Must be safe to run on several server processes at once. */
+  run(context: Context): Promise<unknown>;
+}
