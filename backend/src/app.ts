@@ -2,6 +2,7 @@ import { createServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
+import { answerSnapshotRequests } from './backup/handover';
 import { WEB_DIR } from './config/paths';
 import { withListeningPort, type Settings } from './config/settings';
 import type { Engine } from './db/engine';
@@ -11,6 +12,7 @@ import { createFolderMail } from './gateways/folderMail';
 import { createLocalPush } from './gateways/push';
 import { createSmtpMail } from './gateways/smtpMail';
 import { jobs } from './jobs';
+import type { Job } from './jobs/job';
 import { createJobRunner, type JobRunner } from './jobs/runner';
 import { errorHandler } from './middleware/errorHandler';
 import { limitRequests, REQUESTS_PER_MINUTE } from './middleware/rateLimits';
@@ -67,6 +69,18 @@ function mountRoutes(app: Express, context: Context, pages?: RequestHandler): vo
   app.use(errorHandler(context.log));
 }
 
+/** What a PostgreSQL server does by itself, or lets another process do. */
+function embeddedJobs(engine: Engine): Job[] {
+  return [
+    { name: 'vacuum and checkpoint', everyMs: 10 * 60_000, run: engine.maintain },
+    {
+      name: 'snapshots for backups',
+      everyMs: 500,
+      run: ({ db, settings }) => answerSnapshotRequests(db, settings.dataDir),
+    },
+  ];
+}
+
 async function startOn(engine: Engine, log: Logger, options: AppOptions): Promise<RunningApp> {
   const { db, pool } = engine;
   const secrets = await loadSecrets(db);
@@ -96,8 +110,7 @@ async function startOn(engine: Engine, log: Logger, options: AppOptions): Promis
   serveSockets(io, context);
   mountRoutes(app, context, options.pages);
 
-  const upkeep = { name: 'database upkeep', everyMs: 10 * 60_000, run: engine.maintain };
-  const runner = createJobRunner([...jobs, upkeep], context);
+  const runner = createJobRunner(pool ? jobs : [...jobs, ...embeddedJobs(engine)], context);
   runner.start();
 
   async function stop(): Promise<void> {

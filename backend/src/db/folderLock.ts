@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { lock } from 'proper-lockfile';
+import { check, lock, type CheckOptions } from 'proper-lockfile';
 import type { Logger } from '../utils/logger';
 import { OperatorError } from '../utils/operatorError';
 
@@ -7,12 +7,19 @@ import { OperatorError } from '../utils/operatorError';
 const STALE_MS = 10_000;
 const RETRY_MS = 250;
 
+function lockOptions(dataDir: string): CheckOptions {
+  return { lockfilePath: path.join(dataDir, 'database.lock'), stale: STALE_MS };
+}
+
+export function isFolderLocked(dataDir: string): Promise<boolean> {
+  return check(dataDir, lockOptions(dataDir));
+}
+
 /** Two processes on one embedded database would each lose the other's rows. */
 export async function lockFolder(dataDir: string, log: Logger): Promise<() => Promise<void>> {
   try {
     return await lock(dataDir, {
-      lockfilePath: path.join(dataDir, 'database.lock'),
-      stale: STALE_MS,
+      ...lockOptions(dataDir),
       update: 2000,
       retries: { retries: (STALE_MS + 3000) / RETRY_MS, factor: 1, minTimeout: RETRY_MS },
       onCompromised: (err) => {

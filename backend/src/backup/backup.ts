@@ -1,0 +1,62 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import type { Settings } from '../config/settings';
+import { embeddedFolder } from '../db/embedded';
+import { connect } from '../db/open';
+import { writeSnapshot } from '../db/snapshot';
+import type { Logger } from '../utils/logger';
+import { OperatorError } from '../utils/operatorError';
+import { DATABASE_PART, pack, UPLOADS_PART } from './archive';
+import { requestSnapshot } from './handover';
+import { withStaging } from './staging';
+
+/** Copies the uploads that the copy lacks, or that were still being written the last time. */
+function copyUploads(uploadsDir: string, copyDir: string): void {
+  fs.mkdirSync(copyDir, { recursive: true });
+  if (!fs.existsSync(uploadsDir)) return;
+  for (const name of fs.readdirSync(uploadsDir, { recursive: true, encoding: 'utf8' })) {
+    const [upload, copy] = [path.join(uploadsDir, name), path.join(copyDir, name)];
+    try {
+      const stats = fs.statSync(upload);
+      if (!stats.isFile() || stats.size === fs.statSync(copy, { throwIfNoEntry: false })?.size) {
+        continue;
+      }
+      fs.mkdirSync(path.dirname(copy), { recursive: true });
+      fs.copyFileSync(upload, copy, fs.constants.COPYFILE_FICLONE);
+    } catch (error) {
+      // The running server has deleted it since the folder was listed.
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    }
+  }
+}
+
+async function takeSnapshot(settings: Settings, folder: string, log: Logger): Promise<void> {
+  if (!settings.databaseUrl && (await requestSnapshot(settings.dataDir, folder))) return;
+  const engine = await connect(settings, log);
+  try {
+    fs.mkdirSync(folder);
+    await writeSnapshot(engine.db, folder);
+  } finally {
+    await engine.close();
+  }
+}
+
+export async function backUp(settings: Settings, file: string, log: Logger): Promise<void> {
+  const { dataDir, uploadsDir, databaseUrl } = settings;
+  if (fs.existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
+  if (!fs.existsSync(path.dirname(file))) {
+    throw new OperatorError(`The folder ${path.dirname(file)} does not exist.`);
+  }
+  // A wrong DATA_DIR must not give a backup that looks whole and lacks the uploads.
+  if (!fs.existsSync(databaseUrl ? dataDir : embeddedFolder(dataDir))) {
+    throw new OperatorError(`${dataDir} holds no Turnout data. Set DATA_DIR as for the server.`);
+  }
+
+  await withStaging(dataDir, async (staging) => {
+    // Before, for the files that are deleted after the snapshot; after, for those added before it.
+    copyUploads(uploadsDir, path.join(staging, UPLOADS_PART));
+    await takeSnapshot(settings, path.join(staging, DATABASE_PART), log);
+    copyUploads(uploadsDir, path.join(staging, UPLOADS_PART));
+    await pack(staging, file);
+  });
+}

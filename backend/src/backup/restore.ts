@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import type { Settings } from '../config/settings';
+import { connect, prepareDataDir } from '../db/open';
+import { loadSnapshot } from '../db/snapshot';
+import { syncPath } from '../db/syncingFs';
+import type { Logger } from '../utils/logger';
+import { OperatorError } from '../utils/operatorError';
+import { checksumsOf, DATABASE_PART, unpack, UPLOADS_PART } from './archive';
+import { withStaging } from './staging';
+
+/**
+ * The uploads that have to be copied. The backup's own may be there already, as after a move from
+ * the embedded database to a server; any other file would be overwritten, or cleared as an orphan.
+ */
+async function missingUploads(backedUpDir: string, uploadsDir: string): Promise<string[]> {
+  const backedUp = await checksumsOf(backedUpDir);
+  const present = await checksumsOf(uploadsDir);
+  if (Object.entries(present).some(([name, checksum]) => backedUp[name] !== checksum)) {
+    throw new OperatorError(
+      `${uploadsDir} holds other files, and a restore overwrites nothing. Set DATA_DIR to a new folder.`,
+    );
+  }
+  return Object.keys(backedUp).filter((name) => !(name in present));
+}
+
+export async function restore(settings: Settings, file: string, log: Logger): Promise<void> {
+  const { dataDir, uploadsDir } = settings;
+  if (!fs.existsSync(file)) throw new OperatorError(`${file} does not exist.`);
+  prepareDataDir(dataDir);
+
+  await withStaging(dataDir, async (staging) => {
+    await unpack(file, staging);
+    const uploads = await missingUploads(path.join(staging, UPLOADS_PART), uploadsDir);
+    const engine = await connect(settings, log);
+    try {
+      // The commit comes last, so a restore that was cut off can simply be run again.
+      await engine.db.transaction(async (tx) => {
+        await loadSnapshot(tx, path.join(staging, DATABASE_PART));
+        for (const name of uploads) {
+          const upload = path.join(uploadsDir, name);
+          await fs.promises.cp(path.join(staging, UPLOADS_PART, name), upload);
+          syncPath(upload);
+        }
+      });
+      await engine.maintain();
+    } finally {
+      await engine.close();
+    }
+  });
+}
