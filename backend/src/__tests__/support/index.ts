@@ -4,6 +4,7 @@ export * from './client';
 export * from './clock';
 export * from './inbox';
 export * from './people';
+export * from './scratch';
 export * from './server';
 export * from './socket';
 export * from './waitFor';

@@ -1,6 +1,4 @@
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import { startApp, type RunningApp } from '../../app';
 import { loadSettings, type Environment } from '../../config/settings';
 import { createLogger } from '../../utils/logger';
@@ -8,6 +6,7 @@ import { createClock, type MovableClock } from './clock';
 import { createServerDatabase, memoryEngine } from './database';
 import { startInbox, type Inbox } from './inbox';
 import { createPeople, type People } from './people';
+import { temporaryFolder } from './scratch';
 
 export interface TestServer extends RunningApp, People {
   clock: MovableClock;
@@ -25,8 +24,12 @@ export interface ServerOptions {
   timers?: boolean;
 }
 
-export function temporaryFolder(): string {
-  return fs.mkdtempSync(path.join(os.tmpdir(), 'turnout-'));
+export function testSettings(inbox: Inbox): Environment {
+  return {
+    SMTP_URL: inbox.url,
+    MAIL_FROM: 'Turnout <turnout@example.org>',
+    RATE_LIMIT_FACTOR: '1000',
+  };
 }
 
 /** The real app on a free port, with a database, an inbox and a clock of its own. */
@@ -40,9 +43,7 @@ export async function startServer(options: ServerOptions = {}): Promise<TestServ
     PORT: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: database?.url,
-    SMTP_URL: inbox.url,
-    MAIL_FROM: 'Turnout <turnout@example.org>',
-    RATE_LIMIT_FACTOR: '1000',
+    ...testSettings(inbox),
     ...options.env,
   });
 
