@@ -2,7 +2,7 @@
 FROM node:22-bookworm-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm run build && npm pack --pack-destination /tmp
+RUN npm run package -- --pack-destination /tmp
 
 FROM node:22-bookworm-slim
 COPY --from=build /tmp/turnout-*.tgz /tmp/

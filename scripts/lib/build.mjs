@@ -1,40 +1,28 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
-import path from 'node:path';
-import { promisify } from 'node:util';
+import { isDeepStrictEqual, promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { inRoot, npm, ROOT, say } from './run.mjs';
+import { inRoot, npm, say } from './run.mjs';
+import {
+  hashOf,
+  readStamp,
+  SERVER,
+  SERVER_BUNDLE,
+  sourceHash,
+  WEB,
+  writeStamp,
+} from './stamps.mjs';
 
-export const SERVER_BUNDLE = inRoot('backend/dist/bin/turnout.js');
-
-const NOT_SOURCE =
-  /^(\..*|node_modules|dist|android|ios|__tests__|expo-env\.d\.ts|.*\.tsbuildinfo)$/;
-
-function* filesBelow(place) {
-  if (!fs.statSync(place).isDirectory()) return yield place;
-  for (const name of fs.readdirSync(place).sort()) {
-    if (!NOT_SOURCE.test(name)) yield* filesBelow(path.join(place, name));
-  }
-}
-
-/** Builds unless `output` was made from exactly these sources. The stamp is written last. */
-async function ensureBuilt(output, sources, build) {
-  const hash = createHash('sha256');
-  for (const source of [...sources, 'shared/src', 'package-lock.json', 'scripts/lib/build.mjs']) {
-    for (const file of filesBelow(inRoot(source))) {
-      hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
-    }
-  }
-  const fingerprint = hash.digest('hex');
-  const stamp = inRoot(output, '.built-from');
-  if (fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === fingerprint) return;
-  fs.rmSync(inRoot(output), { recursive: true, force: true });
-  await build();
-  fs.writeFileSync(stamp, fingerprint);
+/** Runs `make` unless the output is from exactly these sources and libraries. */
+async function ensureBuilt(build, make) {
+  const stamp = { sources: sourceHash(build), libraries: hashOf('package-lock.json') };
+  if (isDeepStrictEqual(readStamp(build), stamp)) return;
+  fs.rmSync(inRoot(build.output), { recursive: true, force: true });
+  await make();
+  writeStamp(build, stamp);
 }
 
 export function ensureServerBuilt() {
-  return ensureBuilt('backend/dist', ['backend/src'], async () => {
+  return ensureBuilt(SERVER, async () => {
     say('Building the server…');
     const { build } = await import('esbuild');
     const { dependencies } = JSON.parse(fs.readFileSync(inRoot('package.json'), 'utf8'));
@@ -45,7 +33,6 @@ export function ensureServerBuilt() {
       platform: 'node',
       target: 'node20',
       external: Object.keys(dependencies),
-      banner: { js: '#!/usr/bin/env node' },
     });
   });
 }
@@ -57,14 +44,14 @@ async function precompress(file) {
 }
 
 export function ensureWebBuilt() {
-  return ensureBuilt('app/dist', ['app'], async () => {
+  return ensureBuilt(WEB, async () => {
     say('Building the web app, which takes a minute or two…');
     npm('run', 'build:web', '--workspace', 'app');
-    const files = fs.readdirSync(inRoot('app/dist'), { recursive: true });
+    const files = fs.readdirSync(inRoot(WEB.output), { recursive: true });
     await Promise.all(
       files
         .filter((file) => /\.(js|css|html|svg|ttf)$/.test(file))
-        .map((file) => precompress(inRoot('app/dist', file))),
+        .map((file) => precompress(inRoot(WEB.output, file))),
     );
   });
 }
