@@ -1,0 +1,1 @@
+export { TeamListScreen as default } from '../src/features/teams/components/TeamListScreen';

@@ -1,0 +1,1 @@
+export { TeamStack as default } from '../../../src/features/teams/components/TeamStack';

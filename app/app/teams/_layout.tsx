@@ -1,0 +1,1 @@
+export { TeamDrawer as default } from '../../src/features/teams/components/TeamDrawer';

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import type { FormStatus } from '../../utils/useForm';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { InsideCard } from './Card';
+import { IconButton } from './IconButton';
+import { Overlays } from './Overlays';
+import { Panel } from './Panel';
+import { confirm } from './prompts';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Something was typed, so closing asks first. */
+  dirty?: boolean;
+  /** Stays in view below the content, which scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open while it is rendered: `{editing && <Sheet …/>}`. */
+export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): ReactElement {
+  async function closeIfSure(): Promise<void> {
+    const question = {
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      danger: true,
+    };
+    if (!dirty || (await confirm(question))) onClose();
+  }
+  const dismiss = (): void => void closeIfSure();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={dismiss}
+    >
+      <InsideCard value={false}>
+        <Panel onDismiss={dismiss}>
+          <Row style={styles.header}>
+            <Text heading={2} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="muted" onPress={dismiss} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Panel>
+        <Overlays />
+      </InsideCard>
+    </Modal>
+  );
+}
+
+interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
+  form: FormStatus;
+  submitLabel: string;
+  danger?: boolean;
+}
+
+export function FormSheet({ form, submitLabel, danger, ...sheet }: FormSheetProps): ReactElement {
+  // The field at fault may be scrolled out of view.
+  const problem = form.error ?? (form.hasFieldErrors && 'Check the marked fields.');
+  const footer = (
+    <>
+      {problem ? <Banner tone="negative" message={problem} /> : null}
+      <Button
+        label={submitLabel}
+        variant={danger ? 'danger' : 'primary'}
+        loading={form.submitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return <Sheet dirty={form.dirty} footer={footer} {...sheet} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.gutter, paddingRight: space.md, paddingTop: space.md },
+  title: { flex: 1 },
+  content: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.gutter,
+    gap: space.lg,
+  },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.gutter,
+    gap: space.sm,
+  },
+});

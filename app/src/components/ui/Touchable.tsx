@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { size } from '../../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  /** For a button that is one of several choices. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const TOGGLED_BY_SPACE = ['checkbox', 'radio', 'switch'];
+
+/** The base of everything that can be tapped: a role, a thumb-sized target and a pressed look. */
+export function Touchable({
+  role = 'button',
+  selected,
+  style,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  // Browsers allow no aria-selected on a button, and react-native-web presses only buttons on Space.
+  const platformProps =
+    Platform.OS === 'web'
+      ? {
+          'aria-pressed': selected,
+          onKeyDown: (event: KeyboardEvent) => {
+            if (event.key !== ' ' || rest.disabled || !TOGGLED_BY_SPACE.includes(role)) return;
+            event.preventDefault();
+            onPress();
+          },
+        }
+      : { 'aria-selected': selected };
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        { minHeight: size.target, minWidth: size.target },
+        style,
+        pressed && { opacity: 0.65 },
+        rest.disabled && { opacity: 0.45 },
+      ]}
+      {...platformProps}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import type { Team } from '@turnout/shared';
+import { Redirect, router, useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '../../../components/ui';
+import { catchUp } from '../../../stores/catchUp';
+import { useStoredInvite } from '../../../stores/invite';
+import { useTeams } from '../hooks/useTeam';
+import { CreateTeamSheet } from './CreateTeamSheet';
+
+function TeamCard({ team }: { team: Team }): ReactElement {
+  return (
+    <Card onPress={() => router.push(`/teams/${team.id}`)}>
+      <Row gap="md">
+        <Avatar name={team.name} size={48} />
+        <Column grow gap="none">
+          <Text variant="subheading">{team.name}</Text>
+          <Text variant="caption" color="muted">
+            {team.sport}
+          </Text>
+        </Column>
+        {team.isOrganizer && <Badge tone="positive" label="Organizer" />}
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Card>
+  );
+}
+
+export function TeamListScreen(): ReactElement {
+  const teams = useTeams();
+  const [isCreating, setIsCreating] = useState(false);
+  const invitePath = useStoredInvite((invite) => invite.path);
+  const isFocused = useIsFocused();
+  if (invitePath && isFocused) return <Redirect href={invitePath} />;
+
+  return (
+    <Screen
+      title="Your teams"
+      onRefresh={catchUp}
+      actions={
+        <>
+          <IconButton
+            icon="person-circle-outline"
+            label="Account"
+            onPress={() => router.push('/account')}
+          />
+        </>
+      }
+    >
+      <QueryState
+        query={teams}
+        empty={{
+          icon: 'people-outline',
+          title: 'Create a team or scan an invite',
+          hint: 'Setting up a team and its season takes about a minute.',
+        }}
+      >
+        {(list) => (
+          <Column>
+            {list.map((team) => (
+              <TeamCard key={team.id} team={team} />
+            ))}
+          </Column>
+        )}
+      </QueryState>
+      <Column gap="sm">
+        <Button
+          label="Create team"
+          icon="add"
+          variant={teams.data?.length ? 'secondary' : 'primary'}
+          onPress={() => setIsCreating(true)}
+        />
+      </Column>
+      {isCreating && <CreateTeamSheet onClose={() => setIsCreating(false)} />}
+    </Screen>
+  );
+}

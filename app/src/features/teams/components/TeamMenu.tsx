@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import { useDrawerStatus, type DrawerContentComponentProps } from 'expo-router/drawer';
+import type { ReactElement } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, showMenu, Text, Touchable, type IconName } from '../../../components/ui';
+import { makeStyles, radius, space, useIsWide } from '../../../theme';
+import { useTeams } from '../hooks/useTeam';
+import { SECTIONS } from './sections';
+
+interface MenuLinkProps {
+  label: string;
+  icon: IconName;
+  isActive?: boolean;
+  onPress: () => void;
+}
+
+function MenuLink({ label, icon, isActive, onPress }: MenuLinkProps): ReactElement {
+  const styles = useStyles();
+  const ink = isActive ? 'onSolid' : 'text';
+  return (
+    <Touchable
+      selected={isActive}
+      onPress={onPress}
+      style={[styles.link, isActive && styles.active]}
+    >
+      <Icon name={icon} color={ink} />
+      <Text variant={isActive ? 'strong' : 'body'} color={ink} style={styles.fill}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** `place` is the first step of the address below the team. */
+export function TeamMenu({
+  state,
+  navigation,
+  place,
+}: DrawerContentComponentProps & { place: string }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const teams = useTeams().data ?? [];
+  const { teamId } = (state.routes[state.index]?.params ?? {}) as { teamId?: string };
+  const team = teams.find((each) => each.id === teamId);
+  const isWide = useIsWide();
+  // In a browser, a closed drawer is only moved aside, and the Tab key would still reach it.
+  const isHidden = useDrawerStatus() === 'closed' && !isWide && Platform.OS === 'web';
+
+  // Schedule stays at the bottom of the stack, and the other sections take turns above it.
+  function open(path: string): void {
+    navigation.closeDrawer();
+    if (path === place) return;
+    if (path === '') router.dismissTo(`/teams/${teamId}`);
+    else if (place === '') router.push(`/teams/${teamId}/${path}`);
+    else router.replace(`/teams/${teamId}/${path}`);
+  }
+
+  function leaveFor(go: () => void): () => void {
+    return () => {
+      navigation.closeDrawer();
+      go();
+    };
+  }
+
+  function switchTeam(): void {
+    showMenu(
+      'Switch team',
+      teams.map(({ id, name }) => ({
+        label: name,
+        selected: id === teamId,
+        onPress: leaveFor(() => id !== teamId && router.navigate(`/teams/${id}`)),
+      })),
+    );
+  }
+
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label="Team"
+      style={isHidden && styles.hidden}
+      contentContainerStyle={[
+        styles.menu,
+        { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg },
+      ]}
+    >
+      {team && (
+        <>
+          <Touchable
+            aria-label={`Switch team: ${team.name}`}
+            onPress={switchTeam}
+            style={[styles.link, styles.switcher]}
+          >
+            <Text variant="subheading" numberOfLines={2} style={styles.fill}>
+              {team.name}
+            </Text>
+            <Icon name="chevron-down" size={18} />
+          </Touchable>
+          {SECTIONS.map(({ path, label, icon, activeIcon, details }) => {
+            const isActive = path === place || details.includes(place);
+            return (
+              <MenuLink
+                key={path}
+                label={label}
+                icon={isActive ? activeIcon : icon}
+                isActive={isActive}
+                onPress={() => open(path)}
+              />
+            );
+          })}
+        </>
+      )}
+      <View style={styles.fill} />
+      <MenuLink
+        label="All teams"
+        icon="grid-outline"
+        onPress={leaveFor(() => router.dismissTo('/'))}
+      />
+      <MenuLink
+        label="Account"
+        icon="person-circle-outline"
+        onPress={leaveFor(() => router.push('/account'))}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  menu: { flexGrow: 1, paddingHorizontal: space.md, gap: 2 },
+  hidden: { display: 'none' },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  switcher: { marginBottom: space.sm },
+  active: { backgroundColor: colors.brand },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import { SPORTS } from '@turnout/shared';
+
+export const sportOptions = Object.entries(SPORTS).map(([value, { label }]) => ({ value, label }));

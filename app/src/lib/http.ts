@@ -1,0 +1,62 @@
+import { calls, type Call, type CallName } from '@turnout/shared';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ApiError } from '../utils/apiError';
+import { serverUrl } from './serverUrl';
+
+const TIMEOUT_MS = 15_000;
+
+export interface LooseInput {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+interface Failure {
+  error?: { code: string; message: string; fields?: Record<string, string> };
+}
+
+export function urlOf(name: CallName, { params = {}, query }: LooseInput): string {
+  const call: Call = calls[name];
+  const path = call.path.replace(/:(\w+)/g, (_, key: string) =>
+    encodeURIComponent(params[key] ?? ''),
+  );
+  return axios.getUri({ url: `${serverUrl()}/api/v1${path}`, params: query });
+}
+
+function failureOf({ status, data, headers, config }: AxiosResponse): ApiError {
+  const isJsonInBytes =
+    config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
+  const body = (isJsonInBytes ? JSON.parse(new TextDecoder().decode(data)) : data) as
+    Failure | undefined;
+  if (body?.error?.message)
+    return new ApiError(status, body.error.code, body.error.message, body.error.fields);
+  if (status === 413) return new ApiError(status, 'too_large', 'That is too large to send.');
+  // Not our server's answer but a proxy's or a Wi-Fi login page's, so it refuses nothing.
+  return new ApiError(502, 'unavailable', "The server isn't answering. Try again in a moment.");
+}
+
+/** One request, which throws an `ApiError` unless the server accepted it. */
+export async function send(
+  name: CallName,
+  input: LooseInput,
+  config: AxiosRequestConfig = {},
+): Promise<AxiosResponse> {
+  const call: Call = calls[name];
+  let response: AxiosResponse;
+  try {
+    response = await axios.request({
+      method: call.method,
+      url: urlOf(name, input),
+      data: input.body,
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+      ...config,
+    });
+  } catch (error) {
+    if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+    throw new ApiError(0, 'offline', 'This needs a connection. Check your network and try again.');
+  }
+  const isOurs = call.output === 'file' || response.data?.data !== undefined;
+  if (response.status >= 300 || !isOurs) throw failureOf(response);
+  return response;
+}

@@ -1,0 +1,12 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = (listener: () => void): (() => void) => onlineManager.subscribe(listener);
+
+export function isOnline(): boolean {
+  return onlineManager.isOnline();
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, isOnline);
+}

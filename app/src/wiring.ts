@@ -1,0 +1,7 @@
+import { startCrashReports } from './lib/crashReports';
+import { prepareSession } from './stores/lifecycle';
+
+startCrashReports();
+
+// Each feature's `SessionPlugin`. They load with the first screen, so they import no components.
+prepareSession([]);
