@@ -1,0 +1,58 @@
+export const ANSWERS = ['going', 'maybe', 'not_going'] as const;
+export type Answer = (typeof ANSWERS)[number];
+export const ANSWER_LABELS: Record<Answer, string> = {
+  going: 'Going',
+  maybe: 'Maybe',
+  not_going: 'Not going',
+};
+
+export const REPLY_GIVERS = ['self', 'parent', 'organizer'] as const;
+export type ReplyGiver = (typeof REPLY_GIVERS)[number];
+
+export const REPLY_CHANNELS = ['app', 'notification', 'email', 'excuse'] as const;
+export type ReplyChannel = (typeof REPLY_CHANNELS)[number];
+
+export const PLAYER_GROUPS = ['regular', 'substitute'] as const;
+export type PlayerGroup = (typeof PLAYER_GROUPS)[number];
+
+export const CATEGORIES = [...PLAYER_GROUPS, 'nonplayer'] as const;
+export type Category = (typeof CATEGORIES)[number];
+export const CATEGORY_LABELS: Record<Category, string> = {
+  regular: 'Regular',
+  substitute: 'Substitute',
+  nonplayer: 'Non-player',
+};
+
+export const EVENT_TYPES = ['practice', 'game', 'tournament'] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+export const EVENT_TYPE_LABELS: Record<EventType, string> = {
+  practice: 'Practice',
+  game: 'Game',
+  tournament: 'Tournament',
+};
+
+export const EVENT_STATUSES = ['scheduled', 'canceled'] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const ATTENDANCE_RESULTS = ['present', 'absent', 'excused'] as const;
+export type AttendanceResult = (typeof ATTENDANCE_RESULTS)[number];
+
+export const THREAD_KINDS = ['team', 'selected', 'event'] as const;
+export type ThreadKind = (typeof THREAD_KINDS)[number];
+
+export const NOTICE_KINDS = [
+  'invitation',
+  'reminder',
+  'nudge',
+  'promotion',
+  'demotion',
+  'reschedule',
+  'cancellation',
+  'restoration',
+  'substitutes_open',
+  'reply_changed',
+  'roll_missing',
+  'announcement',
+  'membership',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];

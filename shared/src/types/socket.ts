@@ -1,0 +1,22 @@
+/** What a client passes as `auth` when it opens a team's socket. */
+export interface SocketAuth {
+  token: string;
+  teamId: string;
+}
+
+/**
+ * What the server sends. A refused connection's error has the message `unauthorized` (refresh
+ * the token), `not_found` (not in this team) or `unavailable` (try again). The server also
+ * disconnects a socket when its token expires or its member is removed.
+ */
+export interface ServerEvents {
+  'reply:changed': (change: { teamId: string; eventId: string }) => void;
+  'event:changed': (change: { teamId: string; eventIds: string[] }) => void;
+  /** The team's details, seasons or roster changed. */
+  'team:changed': (change: { teamId: string }) => void;
+  /** Sent just before the server closes a removed member's socket. */
+  'team:left': (change: { teamId: string }) => void;
+}
+
+export type ServerEventName = keyof ServerEvents;
+export type ServerEventPayload<Name extends ServerEventName> = Parameters<ServerEvents[Name]>[0];

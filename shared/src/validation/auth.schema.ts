@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import type { CallTable } from './call';
+import { emailField, idField, personNameField, phoneField } from './fields';
+
+export const userSchema = z.object({
+  id: idField,
+  profileId: idField,
+  name: z.string(),
+  /** False until the person has typed a name; `name` then comes from their address. */
+  hasName: z.boolean(),
+  email: z.string(),
+  phone: z.string().nullable(),
+  calendarUrl: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const sessionSchema = tokensSchema.extend({ user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const codeRequestSchema = z.object({ email: emailField });
+
+export const signInSchema = z.object({
+  email: emailField,
+  code: z
+    .string('Enter the 6-digit code')
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6-digit code'),
+  name: personNameField.optional(),
+});
+export type SignInInput = z.infer<typeof signInSchema>;
+
+export const profileChangeSchema = z.object({
+  name: personNameField.optional(),
+  phone: phoneField.nullable().optional(),
+});
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+
+export const authCalls = {
+  requestCode: {
+    method: 'post',
+    path: '/auth/code',
+    summary: 'Email a 6-digit sign-in code',
+    access: 'public',
+    body: codeRequestSchema,
+  },
+  signIn: {
+    method: 'post',
+    path: '/auth/sign-in',
+    summary: 'Trade a code for tokens; the first sign-in makes the account',
+    access: 'public',
+    body: signInSchema,
+    output: sessionSchema,
+  },
+  refreshTokens: {
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'public',
+    body: refreshTokenSchema,
+    output: tokensSchema,
+  },
+  signOut: {
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'End the sign-in that a refresh token belongs to',
+    access: 'public',
+    body: refreshTokenSchema,
+  },
+  getMe: { method: 'get', path: '/me', summary: 'My account', access: 'user', output: userSchema },
+  updateMe: {
+    method: 'patch',
+    path: '/me',
+    summary: 'Change my name or phone number',
+    access: 'user',
+    body: profileChangeSchema,
+    output: userSchema,
+  },
+} as const satisfies CallTable;

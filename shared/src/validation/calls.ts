@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+import { authCalls } from './auth.schema';
+import type { PathParams } from './call';
+import { eventCalls } from './events.schema';
+import { replyCalls } from './replies.schema';
+import { teamCalls } from './teams.schema';
+
+/** Every call of the API. Routing, permissions, OpenAPI and the app's client all read this. */
+export const calls = {
+  ...authCalls,
+  ...teamCalls,
+  ...eventCalls,
+  ...replyCalls,
+};
+
+export type Calls = typeof calls;
+export type CallName = keyof Calls;
+
+export type CallParams<Name extends CallName> = PathParams<Calls[Name]['path']>;
+
+/** A part may be left out when it has no required field. */
+type Part<Key extends string, Value> =
+  Record<never, never> extends Value ? Partial<Record<Key, Value>> : Record<Key, Value>;
+
+type SchemaPart<Name extends CallName, Key extends 'query' | 'body'> =
+  Calls[Name] extends Record<Key, infer Schema extends z.ZodType>
+    ? Part<Key, z.input<Schema>>
+    : unknown;
+
+/** What a client sends. */
+export type CallInput<Name extends CallName> = Part<'params', CallParams<Name>> &
+  SchemaPart<Name, 'query'> &
+  SchemaPart<Name, 'body'>;
+
+/** What `data` holds in the answer. */
+export type CallOutput<Name extends CallName> = Calls[Name] extends {
+  output: infer Schema extends z.ZodType;
+}
+  ? z.output<Schema>
+  : null;
+
+export const API_PREFIX = '/api/v1';
+
+/** A call's path below the prefix, with its parameters filled in. */
+export function pathOf(name: CallName, params: Record<string, string> = {}): string {
+  return calls[name].path.replace(/:(\w+)/g, (_match, key: string) =>
+    encodeURIComponent(params[key] ?? ''),
+  );
+}
+
+export interface ErrorBody {
+  error: { code: string; message: string; fields?: Record<string, string> };
+}
