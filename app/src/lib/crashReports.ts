@@ -1,17 +1,29 @@
-import Bugsnag from '@bugsnag/expo';
-import Constants from 'expo-constants';
+import Bugsnag, { type Event } from '@bugsnag/expo';
 
-const NOTHING = { id: undefined };
+let userId: string | undefined;
+
+/** Leaves the user's id as the only thing that says who it was. */
+function anonymize(event: Event): void {
+  event.setUser(userId);
+  delete event.device.id;
+}
 
 /** Does nothing unless the build was given a Bugsnag key. */
 export function startCrashReports(): void {
   const apiKey: string | undefined = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
   if (!apiKey) return;
-  Bugsnag.start({ apiKey, appVersion: Constants.expoConfig?.version, user: NOTHING });
+  Bugsnag.start({
+    apiKey,
+    autoTrackSessions: false,
+    // Breadcrumbs would carry log lines and the addresses of requests, which hold reply tokens.
+    enabledBreadcrumbTypes: [],
+    maxBreadcrumbs: 0,
+    onError: anonymize,
+  });
 }
 
 export function setCrashReportUser(id: string | undefined): void {
-  if (Bugsnag.isStarted()) Bugsnag.setUser(id);
+  userId = id;
 }
 
 export function reportError(error: unknown): void {

@@ -1,25 +1,23 @@
-import type { CallOutput } from '@turnout/shared';
+import type { Session, Tokens } from '@turnout/shared';
 import { create } from 'zustand';
 import { ApiError } from '../utils/apiError';
 import { send } from './http';
 import { secrets } from './secrets';
 import { withDeviceLock } from './tabs';
 
-export type Credentials = Pick<CallOutput<'signIn'>, 'accessToken' | 'refreshToken' | 'user'>;
-
 export const CREDENTIALS_KEY = 'turnout.session';
 
 /** A copy of what the secure store holds, for screens to watch. */
-export const useCredentials = create<{ current: Credentials | null }>(() => ({ current: null }));
+export const useCredentials = create<{ current: Session | null }>(() => ({ current: null }));
 
-export async function loadCredentials(): Promise<Credentials | null> {
+export async function loadCredentials(): Promise<Session | null> {
   const text = await secrets.getItem(CREDENTIALS_KEY);
-  const current = text === null ? null : (JSON.parse(text) as Credentials);
+  const current = text === null ? null : (JSON.parse(text) as Session);
   useCredentials.setState({ current });
   return current;
 }
 
-export async function saveCredentials(current: Credentials | null): Promise<void> {
+export async function saveCredentials(current: Session | null): Promise<void> {
   await (current
     ? secrets.setItem(CREDENTIALS_KEY, JSON.stringify(current))
     : secrets.removeItem(CREDENTIALS_KEY));
@@ -34,8 +32,8 @@ async function rotate(refusedToken: string): Promise<string> {
   // Another call or tab refreshed while this one waited for its turn.
   if (before.accessToken !== refusedToken) return before.accessToken;
 
-  const tokens = await send('refresh', { body: { refreshToken: before.refreshToken } }).then(
-    (response) => response.data.data as CallOutput<'refresh'>,
+  const tokens = await send('refreshTokens', { body: { refreshToken: before.refreshToken } }).then(
+    (response) => response.data.data as Tokens,
     (error: unknown) => {
       // Only the server's own refusal ends a session; a lost answer is tried again later.
       if (error instanceof ApiError && error.status === 401) return null;

@@ -1,4 +1,11 @@
-import { calls, type Call, type CallName } from '@turnout/shared';
+import {
+  API_PREFIX,
+  calls,
+  pathOf,
+  type Call,
+  type CallName,
+  type ErrorBody,
+} from '@turnout/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError } from '../utils/apiError';
 import { serverUrl } from './serverUrl';
@@ -11,23 +18,15 @@ export interface LooseInput {
   body?: unknown;
 }
 
-interface Failure {
-  error?: { code: string; message: string; fields?: Record<string, string> };
-}
-
-export function urlOf(name: CallName, { params = {}, query }: LooseInput): string {
-  const call: Call = calls[name];
-  const path = call.path.replace(/:(\w+)/g, (_, key: string) =>
-    encodeURIComponent(params[key] ?? ''),
-  );
-  return axios.getUri({ url: `${serverUrl()}/api/v1${path}`, params: query });
+export function urlOf(name: CallName, { params, query }: LooseInput): string {
+  return axios.getUri({ url: serverUrl() + API_PREFIX + pathOf(name, params), params: query });
 }
 
 function failureOf({ status, data, headers, config }: AxiosResponse): ApiError {
   const isJsonInBytes =
     config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
   const body = (isJsonInBytes ? JSON.parse(new TextDecoder().decode(data)) : data) as
-    Failure | undefined;
+    Partial<ErrorBody> | undefined;
   if (body?.error?.message)
     return new ApiError(status, body.error.code, body.error.message, body.error.fields);
   if (status === 413) return new ApiError(status, 'too_large', 'That is too large to send.');

@@ -5,10 +5,11 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '@turnout/shared';
 import Constants from 'expo-constants';
 import { api, ApiError } from './api';
 
-const KEPT_FOR_MS = 30 * 86_400_000;
+const KEPT_FOR_MS = 30 * DAY_MS;
 const RETRIES = 2;
 const RECOVERY_INTERVAL_MS = 10_000;
 

@@ -4,7 +4,7 @@ import { defineBackgroundRefresh, setBackgroundRefresh } from '../lib/background
 import { setCrashReportUser } from '../lib/crashReports';
 import { CREDENTIALS_KEY, loadCredentials, useCredentials } from '../lib/credentials';
 import { watchNetwork } from '../lib/network';
-import { clearCache, queryClient, teamsQuery } from '../lib/queryClient';
+import { clearCache, queryClient, refreshTeam, teamsQuery } from '../lib/queryClient';
 import { keepSocketsFor, onSocketEvent, reconnectSockets } from '../lib/sockets';
 import { onChangeInOtherTab } from '../lib/tabs';
 import { catchUp, reconcileTeams } from './catchUp';
@@ -18,8 +18,10 @@ async function followAccount(
 ): Promise<void> {
   setCrashReportUser(userId);
   if (formerId) await clearCache();
-  useSession.setState({ hasExpired: !userId && (await deviceOwner.read()) !== null });
-  await setBackgroundRefresh(userId !== undefined);
+  const hasExpired = !userId && (await deviceOwner.read()) !== null;
+  useSession.setState({ hasExpired });
+  // After a 401, replies from notifications still have to go out.
+  await setBackgroundRefresh(userId !== undefined || hasExpired);
 }
 
 /** What must be in place as soon as the bundle loads, with or without a screen. */
@@ -27,6 +29,7 @@ export function prepareSession(plugins: SessionPlugin[]): void {
   installPlugins(plugins);
   defineBackgroundRefresh(() => restoreSession().then(catchUp));
   watchNetwork();
+  onlineManager.subscribe((isOnline) => isOnline && void restoreSession().then(catchUp));
   onChangeInOtherTab(CREDENTIALS_KEY, () => void loadCredentials());
   onChangeInOtherTab(QUEUE_PREFIX, () => void loadItems());
   useCredentials.subscribe(({ current }, { current: former }) => {
@@ -62,8 +65,10 @@ export function stayLive(): () => void {
   const appState = AppState.addEventListener('change', (state) => state === 'active' && resume());
   const stops = [
     () => appState.remove(),
-    onlineManager.subscribe((isOnline) => isOnline && resume()),
+    onlineManager.subscribe((isOnline) => isOnline && reconnectSockets()),
     onSocketEvent('connect', () => void catchUp()),
+    onSocketEvent('team:changed', ({ teamId }) => void refreshTeam(teamId)),
+    onSocketEvent('team:left', () => void recheckAccess()),
     queryClient.getQueryCache().subscribe((event) => {
       const isLoaded = event.type === 'updated' && event.action.type === 'success';
       if (isLoaded && event.query.queryKey[0] === teamsQuery.queryKey[0])

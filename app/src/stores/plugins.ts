@@ -1,7 +1,7 @@
 import type { Team } from '@turnout/shared';
 import { ApiError } from '../lib/api';
 import { reportError } from '../lib/crashReports';
-import type { SentItem } from './queueItems';
+import type { QueueItem, SentItem } from './queueItems';
 
 export interface CatchUp {
   teams: Team[];
@@ -24,6 +24,8 @@ export interface SessionPlugin {
    * in the cache here. A string that is returned is shown until the user dismisses it.
    */
   onQueueSent?: (item: SentItem) => Promise<string | void> | string | void;
+  /** The server refused a queued call. Every screen shows `problem` anyway. */
+  onQueueRefused?: (item: QueueItem, problem: string) => Promise<unknown> | void;
 }
 
 let installed: SessionPlugin[] = [];

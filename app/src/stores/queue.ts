@@ -73,7 +73,9 @@ async function settle(id: string, outcome: Outcome<QueuedCall>): Promise<void> {
 
   let problem: string | void;
   if (outcome.status === 'refused') {
-    problem = `Not saved. ${outcome.error.message}`;
+    const refusal = `Not saved. ${outcome.error.message}`;
+    await runPlugins((plugin) => plugin.onQueueRefused?.(item, refusal));
+    problem = refusal;
   } else {
     const sent = { ...item, output: outcome.output } as SentItem;
     problem = (await runPlugins((plugin) => plugin.onQueueSent?.(sent))).find(Boolean);
@@ -121,12 +123,13 @@ export function flushQueue(): Promise<void> {
 export async function enqueue<Name extends QueuedCall>(
   call: Name,
   input: CallInput<Name>,
-  { label }: { label: string },
+  { label, onStored }: { label: string; onStored?: () => Promise<void> },
 ): Promise<Outcome<Name>> {
   const id = nextItemId();
   awaited.set(id, { status: 'waiting' });
   try {
-    await saveItem({ id, call, input, label, queuedAt: Date.now() } as QueueItem);
+    await saveItem({ id, call, input, label, queuedAt: Date.now() } as unknown as QueueItem);
+    await onStored?.();
     await flushQueue();
     // Another tab may have sent it.
     if (useQueue.getState().items.some((item) => item.id === id && isPending(item)))
@@ -141,7 +144,7 @@ export async function enqueue<Name extends QueuedCall>(
 export function usePending<Name extends QueuedCall>(call: Name): QueueItem<Name>[] {
   const { items } = useQueue();
   return useMemo(
-    () => items.filter((item) => item.call === call && isPending(item)) as QueueItem<Name>[],
+    () => items.filter((item) => item.call === call && isPending(item)) as unknown as QueueItem<Name>[],
     [items, call],
   );
 }

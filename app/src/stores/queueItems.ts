@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { CallInput, CallOutput } from '@turnout/shared';
+import type { CallInput, CallName, CallOutput } from '@turnout/shared';
 import { create } from 'zustand';
 import { inTurn } from '../lib/inTurn';
 
-export type QueuedCall = 'setReply' | 'replyByLink' | 'saveAttendance';
+export type QueuedCall = Extract<CallName, 'setReply' | 'replyByLink' | 'saveAttendance'>;
 
 export type QueueItem<Name extends QueuedCall = QueuedCall> = {
   [Each in Name]: {

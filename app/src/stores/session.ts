@@ -1,11 +1,7 @@
+import type { Session } from '@turnout/shared';
 import { create } from 'zustand';
 import { api } from '../lib/api';
-import {
-  loadCredentials,
-  saveCredentials,
-  useCredentials,
-  type Credentials,
-} from '../lib/credentials';
+import { loadCredentials, saveCredentials, useCredentials } from '../lib/credentials';
 import { checkNetwork } from '../lib/network';
 import { clearCache, restoreCache } from '../lib/queryClient';
 import { stored } from '../lib/storage';
@@ -49,11 +45,7 @@ async function clearDevice(drops: (item: QueueItem) => boolean): Promise<void> {
   await Promise.all([clearCache(), knownTeamIds.clear()]);
 }
 
-export async function beginSession({
-  accessToken,
-  refreshToken,
-  user,
-}: Credentials): Promise<void> {
+export async function beginSession({ accessToken, refreshToken, user }: Session): Promise<void> {
   const owner = await deviceOwner.read();
   // A reply by link carries its own token, so it can still go out under another account.
   if (owner !== null && owner !== user.id)

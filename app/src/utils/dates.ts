@@ -4,7 +4,6 @@
  * Functions that take `when` accept such an instant or a plain `YYYY-MM-DD`.
  */
 
-const DAY_MS = 86_400_000;
 
 // Making a formatter is slow, and lists format hundreds of dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -83,6 +82,4 @@ export function formatMoment(instant: string | number): string {
   return dateOf(local) === today() ? formatTime(local) : formatSpan(local);
 }
 
-export function shiftDate(date: string, days: number): string {
-  return dateOf(new Date(wallClock(date).getTime() + days * DAY_MS).toISOString());
-}
+export { addDaysToDate as shiftDate } from '@turnout/shared';

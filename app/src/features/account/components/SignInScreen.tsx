@@ -5,9 +5,9 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Icon, Row, Text } from '../../../components/ui';
 import { useStoredInvite } from '../../../stores/invite';
-import { useSession } from '../../../stores/session';
+import { useIsSignedIn, useSession } from '../../../stores/session';
 import { makeStyles, radius, space, useColors, useIsWide } from '../../../theme';
-import { CodeStep, EmailStep } from './SignInSteps';
+import { CodeStep, EmailStep, NameStep } from './SignInSteps';
 
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
@@ -15,6 +15,7 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const hasInvite = useStoredInvite(({ path }) => path !== null);
+  const isSignedIn = useIsSignedIn();
   const hasExpired = useSession((session) => session.hasExpired);
   const [{ email, isSent }, setProgress] = useState({ email: '', isSent: false });
 
@@ -42,7 +43,7 @@ export function SignInScreen(): ReactElement {
         </LinearGradient>
         <View style={[styles.side, isWide && styles.sideWide]}>
           <View style={[styles.form, { paddingBottom: insets.bottom + space.xl }]}>
-            {hasInvite && (
+            {hasInvite && !isSignedIn && (
               <Banner
                 tone="positive"
                 icon="mail-open-outline"
@@ -52,7 +53,9 @@ export function SignInScreen(): ReactElement {
             {hasExpired && (
               <Banner message="You were signed out. Sign in again and any unsent replies go out." />
             )}
-            {isSent ? (
+            {isSignedIn ? (
+              <NameStep />
+            ) : isSent ? (
               <CodeStep email={email} onBack={() => setProgress({ email, isSent: false })} />
             ) : (
               <EmailStep email={email} onSent={(to) => setProgress({ email: to, isSent: true })} />

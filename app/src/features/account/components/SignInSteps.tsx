@@ -13,6 +13,7 @@ import {
 } from '../../../components/ui';
 import { api } from '../../../lib/api';
 import { beginSession } from '../../../stores/session';
+import { rememberMe } from '../hooks/useMe';
 
 function Intro({ title, hint }: { title: string; hint: string }): ReactElement {
   return (
@@ -93,6 +94,30 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         <Button variant="link" label="Send a new code" onPress={resend} />
         <Button variant="link" label="Use another address" onPress={onBack} />
       </Row>
+    </>
+  );
+}
+
+export function NameStep(): ReactElement {
+  const form = useForm({
+    schema: calls.updateMe.body,
+    initial: { name: '' },
+    onSubmit: async (body) => rememberMe(await api('updateMe', { body })),
+  });
+  return (
+    <>
+      <Intro title="Welcome to Turnout" hint="What should your teammates call you?" />
+      <TextField
+        label="Your name"
+        kind="name"
+        autoComplete="name"
+        autoFocus
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
+      {form.error && <Banner tone="negative" message={form.error} />}
+      <Button label="Continue" loading={form.submitting} onPress={form.submit} />
     </>
   );
 }

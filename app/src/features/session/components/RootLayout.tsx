@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { Overlays } from '../../../components/ui';
 import { queryClient, teamsQuery } from '../../../lib/queryClient';
 import { stayLive } from '../../../stores/lifecycle';
+import { flushQueue } from '../../../stores/queue';
 import { restoreSession, useIsSignedIn, useSession } from '../../../stores/session';
 import { useColors } from '../../../theme';
 import { SignInScreen } from '../../account/components/SignInScreen';
+import { useMe } from '../../account/hooks/useMe';
 import { ScreenBoundary } from './CrashScreen';
 import { QueueProblems } from './QueueProblems';
 
@@ -22,20 +24,25 @@ function Live(): null {
   return null;
 }
 
+function Named({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
+  return useMe().hasName ? children : isFocused && <SignInScreen />;
+}
+
 /** Signing in happens in place of the screen, so a link leads where it pointed afterwards. */
 function Gate({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
   const isRestored = useSession((session) => session.isRestored);
   const isSignedIn = useIsSignedIn();
   const isFocused = useIsFocused();
   if (!isRestored) return null;
-  if (isSignedIn || PUBLIC_ROUTES.test(routeName)) return children;
+  if (isSignedIn) return <Named isFocused={isFocused}>{children}</Named>;
+  if (PUBLIC_ROUTES.test(routeName)) return children;
   return isFocused && <SignInScreen />;
 }
 
 export function RootLayout(): ReactElement {
   const backgroundColor = useColors().page;
   const isSignedIn = useIsSignedIn();
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void restoreSession().then(flushQueue), []);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { Column, Screen } from '../../../components/ui';
 import { ProfileSection } from '../../account/components/ProfileSection';
+import { SeasonsSection } from '../../teams/components/SeasonsSection';
+import { TeamDetailsSection } from '../../teams/components/TeamDetailsSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <Column gap="xxl">
         <ProfileSection />
+        <TeamDetailsSection />
+        <SeasonsSection />
       </Column>
     </Screen>
   );

@@ -1,21 +1,12 @@
 import { calls } from '@turnout/shared';
 import type { ReactElement } from 'react';
-import {
-  Checkbox,
-  DateField,
-  FormSheet,
-  Row,
-  Select,
-  TextField,
-  useForm,
-} from '../../../components/ui';
+import { Checkbox, FormSheet, Select, TextField, useForm } from '../../../components/ui';
 import { api } from '../../../lib/api';
 import { refreshTeam } from '../../../lib/queryClient';
-import { shiftDate, today } from '../../../utils/dates';
+import { today } from '../../../utils/dates';
 import { sportOptions } from '../services/sports';
+import { SeasonDates, usualSeason } from './SeasonDates';
 import { deviceTimeZone, TimeZoneSelect } from './TimeZoneSelect';
-
-const USUAL_SEASON_DAYS = 182;
 
 export function CreateTeamSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useForm({
@@ -24,8 +15,7 @@ export function CreateTeamSheet({ onClose }: { onClose: () => void }): ReactElem
       name: '',
       sport: '',
       timeZone: deviceTimeZone(),
-      start: today(),
-      end: shiftDate(today(), USUAL_SEASON_DAYS),
+      ...usualSeason(today()),
       plays: true,
     },
     toInput: ({ start, end, ...rest }) => ({ ...rest, season: { start, end } }),
@@ -44,10 +34,7 @@ export function CreateTeamSheet({ onClose }: { onClose: () => void }): ReactElem
         {...form.field('name')}
       />
       <Select label="Sport" options={sportOptions} {...form.field('sport')} />
-      <Row gap="md">
-        <DateField grow label="Season starts" {...form.field('start')} />
-        <DateField grow label="Season ends" min={form.values.start} {...form.field('end')} />
-      </Row>
+      <SeasonDates start={form.field('start')} end={form.field('end')} />
       <TimeZoneSelect {...form.field('timeZone')} />
       <Checkbox
         label="I play too"

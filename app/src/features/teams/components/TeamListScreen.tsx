@@ -1,4 +1,4 @@
-import type { Team } from '@turnout/shared';
+import { SPORTS, type Team } from '@turnout/shared';
 import { Redirect, router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
@@ -27,7 +27,8 @@ function TeamCard({ team }: { team: Team }): ReactElement {
         <Column grow gap="none">
           <Text variant="subheading">{team.name}</Text>
           <Text variant="caption" color="muted">
-            {team.sport}
+            {SPORTS[team.sport].label} ·{' '}
+            {team.memberCount === 1 ? '1 member' : `${team.memberCount} members`}
           </Text>
         </Column>
         {team.isOrganizer && <Badge tone="positive" label="Organizer" />}

@@ -1,0 +1,89 @@
+// Stands in for the phone's native modules. The server, HTTP and the sockets are real.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { storage } = require('./phone').phone;
+  return {
+    getItem: async (key: string) => storage.get(key) ?? null,
+    setItem: async (key: string, value: string) => void storage.set(key, value),
+    removeItem: async (key: string) => void storage.delete(key),
+    getAllKeys: async () => [...storage.keys()],
+    multiGet: async (keys: string[]) => keys.map((key) => [key, storage.get(key) ?? null]),
+    clear: async () => storage.clear(),
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./phone').phone;
+  return {
+    getItemAsync: async (key: string) => keychain.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
+    deleteItemAsync: async (key: string) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-network', () => {
+  const { phone } = require('./phone');
+  return {
+    getNetworkStateAsync: async () => ({ isConnected: phone.isOnline }),
+    addNetworkStateListener: (listener: unknown) =>
+      void phone.process.networkListeners.add(listener),
+  };
+});
+
+jest.mock('expo-task-manager', () => {
+  const { phone } = require('./phone');
+  return {
+    defineTask: (name: string, task: unknown) => phone.process.tasks.set(name, task),
+    isTaskRegisteredAsync: async (name: string) => phone.registeredTasks.has(name),
+  };
+});
+
+jest.mock('expo-background-task', () => {
+  const { registeredTasks } = require('./phone').phone;
+  return {
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name: string) => void registeredTasks.add(name),
+    unregisterTaskAsync: async (name: string) => void registeredTasks.delete(name),
+  };
+});
+
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const { phone } = require('./phone');
+  const AppState = {
+    get currentState() {
+      return phone.appState;
+    },
+    addEventListener(_event: string, listener: unknown) {
+      phone.process.appStateListeners.add(listener);
+      return { remove: () => phone.process.appStateListeners.delete(listener) };
+    },
+  };
+  return { __esModule: true, default: AppState };
+});
+
+jest.mock('axios', () => {
+  const { phone } = require('./phone');
+  const axios = jest.requireActual('axios');
+  const http = axios.getAdapter('http');
+  axios.defaults.proxy = false;
+  axios.defaults.adapter = async (config: { method: string; url: string }) => {
+    if (!phone.isOnline) throw new axios.AxiosError('Network Error');
+    const request = `${config.method.toUpperCase()} ${config.url.replace(/^\w+:\/\/[^/]+/, '')}`;
+    phone.requests.push(request);
+    return phone.intercept ? phone.intercept(request, () => http(config)) : http(config);
+  };
+  return axios;
+});
