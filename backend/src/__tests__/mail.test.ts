@@ -37,7 +37,8 @@ test('a refusal for good is told apart from one for now and from an outage', asy
 test('a slow mail holds up no other, and closing waits for it', async () => {
   const mail = createSmtpMail(inbox.url, FROM);
   let release = () => {};
-  inbox.delays.set('slow@example.org', new Promise<void>((resolve) => (release = resolve)));
+  const held = new Promise<void>((resolve) => (release = resolve));
+  inbox.delays.set('slow@example.org', () => held);
   void mail.send(mailTo('slow@example.org'));
   await mail.send({ ...mailTo('ben@example.org'), messageId: '<1@example.org>' });
   expect(inbox.to('ben@example.org')).toMatchObject([{ messageId: '<1@example.org>' }]);

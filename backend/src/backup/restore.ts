@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Settings } from '../config/settings';
+import { refuseNewerSchema } from '../db/migrations';
 import { connect, prepareDataDir } from '../db/open';
-import { loadSnapshot } from '../db/snapshot';
+import { loadSnapshot, readCatalog } from '../db/snapshot';
 import { syncPath } from '../db/syncingFs';
 import type { Logger } from '../utils/logger';
 import { OperatorError } from '../utils/operatorError';
@@ -31,12 +32,14 @@ export async function restore(settings: Settings, file: string, log: Logger): Pr
 
   await withStaging(dataDir, async (staging) => {
     await unpack(file, staging);
+    const snapshot = path.join(staging, DATABASE_PART);
+    refuseNewerSchema(readCatalog(snapshot).schemaVersion);
     const uploads = await missingUploads(path.join(staging, UPLOADS_PART), uploadsDir);
     const engine = await connect(settings, log);
     try {
       // The commit comes last, so a restore that was cut off can simply be run again.
       await engine.db.transaction(async (tx) => {
-        await loadSnapshot(tx, path.join(staging, DATABASE_PART));
+        await loadSnapshot(tx, snapshot);
         for (const name of uploads) {
           const upload = path.join(uploadsDir, name);
           await fs.promises.cp(path.join(staging, UPLOADS_PART, name), upload);

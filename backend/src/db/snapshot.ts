@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { sql } from 'drizzle-orm';
 import { OperatorError } from '../utils/operatorError';
 import type { Database } from './database';
-import { migrate, refuseNewerSchema, schemaVersion } from './migrations';
+import { migrate, schemaVersion } from './migrations';
 import { selectRows } from './rawRows';
 
 // A snapshot is a folder with one file of JSON lines per table. It is read from PostgreSQL's
@@ -12,13 +12,21 @@ import { selectRows } from './rawRows';
 
 const BATCH_ROWS = 1000;
 
-interface Catalog {
+export interface Catalog {
   schemaVersion: number;
   sequences: { name: string; value: string }[];
 }
 
 const catalogFile = (folder: string): string => path.join(folder, 'catalog.json');
 const tableFile = (folder: string, table: string): string => path.join(folder, `${table}.jsonl`);
+
+/** A `json` column keeps its layout, and newer Nodes end a line at Unicode's separators too. */
+function onOneLine(json: string): string {
+  return json
+    .replace(/[\r\n]/g, ' ')
+    .replaceAll('\u2028', '\\u2028')
+    .replaceAll('\u2029', '\\u2029');
+}
 
 async function tablesOf(db: Database): Promise<{ name: string; columns: string }[]> {
   return selectRows(
@@ -42,7 +50,7 @@ export async function writeSnapshot(db: Database, folder: string): Promise<void>
           select to_json(whole_row)::text as line from ${sql.identifier(name)} whole_row`);
         for (let more = true; more;) {
           const rows = await selectRows<{ line: string }>(tx, sql.raw(`fetch ${BATCH_ROWS} dump`));
-          const text = rows.map(({ line }) => `${line.replace(/[\r\n]/g, ' ')}\n`).join('');
+          const text = rows.map(({ line }) => `${onOneLine(line)}\n`).join('');
           await fs.promises.appendFile(tableFile(folder, name), text);
           more = rows.length === BATCH_ROWS;
         }
@@ -86,10 +94,13 @@ async function withoutForeignKeys(db: Database, work: () => Promise<void>): Prom
   for (const key of keys) await db.execute(sql.raw(key.add));
 }
 
+export function readCatalog(folder: string): Catalog {
+  return JSON.parse(fs.readFileSync(catalogFile(folder), 'utf8')) as Catalog;
+}
+
 /** Fills an empty database at the snapshot's version, then migrates it. Run it in a transaction. */
 export async function loadSnapshot(tx: Database, folder: string): Promise<void> {
-  const catalog = JSON.parse(fs.readFileSync(catalogFile(folder), 'utf8')) as Catalog;
-  refuseNewerSchema(catalog.schemaVersion);
+  const catalog = readCatalog(folder);
   if ((await tablesOf(tx)).length > 0) {
     throw new OperatorError(
       'The database is not empty, and a restore overwrites nothing. ' +

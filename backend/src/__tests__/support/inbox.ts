@@ -26,8 +26,8 @@ export interface Inbox {
   clear(): void;
   /** Address → the SMTP code that it is refused with: 550 for good, 451 for now. */
   refusals: Map<string, number>;
-  /** Address → a promise that the server waits for before it takes the mail. */
-  delays: Map<string, Promise<unknown>>;
+  /** Address → what the server calls, and waits for, before it takes the mail. */
+  delays: Map<string, () => Promise<unknown>>;
   stop(): Promise<void>;
   /** Listens again on the same port, after `stop`. */
   restart(): Promise<void>;
@@ -55,7 +55,7 @@ export async function startInbox(): Promise<Inbox> {
   const all: ReceivedMail[] = [];
   const taken = new WeakSet<ReceivedMail>();
   const refusals = new Map<string, number>();
-  const delays = new Map<string, Promise<unknown>>();
+  const delays = new Map<string, () => Promise<unknown>>();
 
   async function listen(port: number): Promise<SMTPServer> {
     const smtp = new SMTPServer({
@@ -63,7 +63,7 @@ export async function startInbox(): Promise<Inbox> {
       disableReverseLookup: true,
       closeTimeout: 1,
       async onRcptTo({ address }, _session, done) {
-        await delays.get(address);
+        await delays.get(address)?.();
         const responseCode = refusals.get(address);
         done(responseCode ? Object.assign(new Error('No such mailbox'), { responseCode }) : null);
       },

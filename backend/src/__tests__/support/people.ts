@@ -6,8 +6,8 @@ import { openSocket, type TestSocket } from './socket';
 
 export type Session = CallOutput<'signIn'>;
 export type TeamInput = Partial<CallInput<'createTeam'>['body']>;
-export type EventInput = Partial<CallInput<'createEvent'>['body']>;
-export type TestEvent = CallOutput<'createEvent'>[number];
+export type EventInput = Partial<CallInput<'createEvents'>['body']>;
+export type TestEvent = CallOutput<'createEvents'>[number];
 
 export interface TestUser extends Client {
   id: string;
@@ -78,7 +78,9 @@ export function createPeople(url: string, inbox: Inbox, clock: MovableClock): Pe
       if (Math.abs(clock.now().getTime() - issuedAt) > 10 * MINUTE) {
         issuedAt = clock.now().getTime();
         session = session.then(async ({ refreshToken }) => {
-          const { status, data } = await anonymous.attempt('refresh', { body: { refreshToken } });
+          const { status, data } = await anonymous.attempt('refreshTokens', {
+            body: { refreshToken },
+          });
           return status === 401 ? openSession(email) : data;
         });
       }
@@ -130,7 +132,7 @@ export function createPeople(url: string, inbox: Inbox, clock: MovableClock): Pe
       async event(event = {}) {
         const start = event.start ?? `${clock.in(3 * DAY).slice(0, 16)}:00.000Z`;
         const end = new Date(Date.parse(start) + 1.5 * HOUR).toISOString();
-        const made = await organizer.call('createEvent', {
+        const made = await organizer.call('createEvents', {
           params: { teamId: created.id },
           body: { type: 'practice', title: 'Practice', start, end, ...event },
         });

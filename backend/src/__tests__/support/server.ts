@@ -18,7 +18,7 @@ export interface TestServer extends RunningApp, People {
 export interface ServerOptions {
   /** Where the clock starts. By default, the real time. */
   now?: Date | string;
-  /** Settings, over those that the harness gives. */
+  /** Settings, over those that the harness gives. With DATA_DIR, the embedded database is on disk. */
   env?: Environment;
   /** Run the jobs on their timers. By default they run only in `runJobs()`. */
   timers?: boolean;
@@ -54,7 +54,7 @@ export async function startServer(options: ServerOptions = {}): Promise<TestServ
       if (line.includes('"level":"error"')) process.stderr.write(line);
     },
   });
-  const engine = settings.databaseUrl ? undefined : await memoryEngine();
+  const engine = settings.databaseUrl || options.env?.DATA_DIR ? undefined : await memoryEngine();
   const app = await startApp({ settings, clock, log, engine });
   if (!options.timers) await app.jobTimers.stop();
   const url = `http://localhost:${app.context.settings.port}`;
