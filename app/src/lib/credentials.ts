@@ -50,16 +50,16 @@ async function rotate(refusedToken: string): Promise<string> {
   return tokens.accessToken;
 }
 
-/** Runs `use` with the access token, and once more with a new one if that had expired. */
+/** Runs `attempt` with the access token, and once more with a new one if that had expired. */
 export async function withAccessToken<Result>(
-  use: (token: string) => Promise<Result>,
+  attempt: (token: string) => Promise<Result>,
 ): Promise<Result> {
   const token = useCredentials.getState().current?.accessToken;
   if (!token) throw signedOut();
   try {
-    return await use(token);
+    return await attempt(token);
   } catch (error) {
     if (!(error instanceof ApiError) || error.status !== 401) throw error;
-    return use(await withDeviceLock('refresh', () => rotate(token)));
+    return attempt(await withDeviceLock('refresh', () => rotate(token)));
   }
 }
