@@ -2,11 +2,7 @@ import { ANSWER_LABELS, type Answer } from '@turnout/shared';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import {
-  type PushGateway,
-  type PushPayload,
-  
-} from './pushGateway.types';
+import { type PushGateway, type PushPayload } from './pushGateway.types';
 
 // A category's id may hold neither ":" nor "-".
 const REPLY_CATEGORY = 'reply';

@@ -144,7 +144,8 @@ export async function enqueue<Name extends QueuedCall>(
 export function usePending<Name extends QueuedCall>(call: Name): QueueItem<Name>[] {
   const { items } = useQueue();
   return useMemo(
-    () => items.filter((item) => item.call === call && isPending(item)) as unknown as QueueItem<Name>[],
+    () =>
+      items.filter((item) => item.call === call && isPending(item)) as unknown as QueueItem<Name>[],
     [items, call],
   );
 }

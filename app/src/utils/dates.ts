@@ -4,7 +4,6 @@
  * Functions that take `when` accept such an instant or a plain `YYYY-MM-DD`.
  */
 
-
 // Making a formatter is slow, and lists format hundreds of dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

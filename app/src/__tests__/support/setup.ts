@@ -28,6 +28,8 @@ jest.mock('@react-native-async-storage/async-storage', () => {
 jest.mock('expo-secure-store', () => {
   const { keychain } = require('./phone').phone;
   return {
+    getItem: (key: string) => keychain.get(key) ?? null,
+    setItem: (key: string, value: string) => void keychain.set(key, value),
     getItemAsync: async (key: string) => keychain.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
     deleteItemAsync: async (key: string) => void keychain.delete(key),

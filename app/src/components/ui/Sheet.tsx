@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import type { FormStatus } from '../../utils/useForm';
 import { Banner } from './Banner';
@@ -8,7 +8,7 @@ import { InsideCard } from './Card';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
 import { Panel } from './Panel';
-import { confirm } from './prompts';
+import { confirm, usePrompt } from './prompts';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -24,6 +24,8 @@ interface SheetProps {
 
 /** Open while it is rendered: `{editing && <Sheet …/>}`. */
 export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): ReactElement {
+  const isCovered = usePrompt(({ prompt }) => prompt !== null && Platform.OS === 'web');
+
   async function closeIfSure(): Promise<void> {
     const question = {
       title: 'Discard your changes?',
@@ -42,6 +44,7 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps): 
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={dismiss}
     >
       <InsideCard value={false}>

@@ -1,18 +1,18 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Overlays } from '../../../components/ui';
 import { queryClient, teamsQuery } from '../../../lib/queryClient';
 import { stayLive } from '../../../stores/lifecycle';
 import { flushQueue } from '../../../stores/queue';
-import { restoreSession, useIsSignedIn, useSession } from '../../../stores/session';
+import { restoreSession, useIsSignedIn } from '../../../stores/session';
 import { useColors } from '../../../theme';
-import { SignInScreen } from '../../account/components/SignInScreen';
-import { useMe } from '../../account/hooks/useMe';
+
 import { ScreenBoundary } from './CrashScreen';
 import { QueueProblems } from './QueueProblems';
+import { SignInGate } from './SignInGate';
 
 /** The routes that also open while signed out. */
 const PUBLIC_ROUTES = /^(join|guardian|auth)\//;
@@ -22,21 +22,6 @@ function Live(): null {
   useQuery({ ...teamsQuery, notifyOnChangeProps: [] });
   useEffect(stayLive, []);
   return null;
-}
-
-function Named({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
-  return useMe().hasName ? children : isFocused && <SignInScreen />;
-}
-
-/** Signing in happens in place of the screen, so a link leads where it pointed afterwards. */
-function Gate({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
-  const isRestored = useSession((session) => session.isRestored);
-  const isSignedIn = useIsSignedIn();
-  const isFocused = useIsFocused();
-  if (!isRestored) return null;
-  if (isSignedIn) return <Named isFocused={isFocused}>{children}</Named>;
-  if (PUBLIC_ROUTES.test(routeName)) return children;
-  return isFocused && <SignInScreen />;
 }
 
 export function RootLayout(): ReactElement {
@@ -59,7 +44,11 @@ export function RootLayout(): ReactElement {
             })}
             screenLayout={({ route, children }) => (
               <ScreenBoundary>
-                <Gate routeName={route.name}>{children}</Gate>
+                {route.name === 'teams' ? (
+                  children
+                ) : (
+                  <SignInGate isPublic={PUBLIC_ROUTES.test(route.name)}>{children}</SignInGate>
+                )}
               </ScreenBoundary>
             )}
           />

@@ -3,6 +3,7 @@ import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { OpenDrawerContext } from '../../../components/ui';
+import { useIsSignedIn } from '../../../stores/session';
 import { useColors, useIsWide } from '../../../theme';
 import { isSection } from './sections';
 import { TeamMenu } from './TeamMenu';
@@ -10,19 +11,20 @@ import { TeamMenu } from './TeamMenu';
 /** The drawer around one screen: the stack of the team's sections and their detail screens. */
 export function TeamDrawer(): ReactElement {
   const colors = useColors();
-  const isWide = useIsWide();
+  const isSignedIn = useIsSignedIn();
+  const staysOpen = useIsWide() && isSignedIn;
   const [, , , place = ''] = usePathname().split('/');
   return (
     <Drawer
-      drawerContent={(props) => <TeamMenu place={place} {...props} />}
+      drawerContent={(props) => isSignedIn && <TeamMenu place={place} {...props} />}
       screenLayout={({ navigation, children }) => (
         <OpenDrawerContext value={navigation.openDrawer}>{children}</OpenDrawerContext>
       )}
       screenOptions={{
         headerShown: false,
-        drawerType: isWide ? 'permanent' : 'front',
+        drawerType: staysOpen ? 'permanent' : 'front',
         drawerStyle: {
-          width: isWide ? 240 : 288,
+          width: staysOpen ? 240 : 288,
           backgroundColor: colors.card,
           borderRightWidth: 0,
           borderEndWidth: 0,
@@ -31,7 +33,7 @@ export function TeamDrawer(): ReactElement {
         overlayColor: colors.scrim,
         overlayAccessibilityLabel: 'Close menu',
         // On a detail screen, that swipe goes back.
-        swipeEnabled: Platform.OS !== 'web' && isSection(place),
+        swipeEnabled: Platform.OS !== 'web' && isSignedIn && isSection(place),
       }}
     />
   );
