@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query';
 import type { Team } from '@turnout/shared';
 import { ApiError } from '../lib/api';
 import { reportError } from '../lib/crashReports';
@@ -35,9 +36,9 @@ export function installPlugins(plugins: SessionPlugin[]): void {
   plugins.forEach((plugin) => plugin.onStart?.());
 }
 
-/** A failed call is tried again at the next catch-up; anything else is a fault of ours. */
+/** A failed or canceled call is tried again at the next catch-up; anything else is a fault of ours. */
 export function reportIfUnexpected(error: unknown): undefined {
-  if (!(error instanceof ApiError)) reportError(error);
+  if (!(error instanceof ApiError || error instanceof CancelledError)) reportError(error);
 }
 
 /** One feature's failure doesn't stop the others. */

@@ -8,6 +8,7 @@ let running: { stop: () => void } | undefined;
 export function closeApp() {
   running?.stop();
   running = undefined;
+  phone.endings++;
   Object.values(phone.process).forEach((each) => each.clear());
   tray.listeners.clear();
   tray.handler = null;

@@ -16,6 +16,8 @@ configure({ asyncUtilTimeout: 30_000 });
 
 /** Opens the whole app at `url`, signed in as `user` or, with null, signed out. */
 export async function openApp(user: TestUser | null, url = '/') {
+  // Answers from a real server arrive whenever they do, not inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await restoreSession();
   if (user) await beginSession(await server.openSession(user.email));
   const app = renderRouter(path.resolve(__dirname, '../../../app'), { initialUrl: url });

@@ -7,6 +7,8 @@ function createPhone() {
     storage: new Map<string, string>(),
     keychain: new Map<string, string>(),
     isOnline: true,
+    /** How often the app's process has ended. */
+    endings: 0,
     appState: 'active' as AppStateStatus,
     /** The tasks that the system will start. */
     registeredTasks: new Set<string>(),
@@ -36,6 +38,13 @@ export function setOnline(isConnected: boolean) {
 export function setAppState(state: AppStateStatus) {
   phone.appState = state;
   phone.process.appStateListeners.forEach((listener) => listener(state));
+}
+
+/** For a module of one launch: once that process has ended, its unfinished work stops here. */
+export function processGate() {
+  const { endings } = phone;
+  return <Result>(work: () => Result) =>
+    phone.endings === endings ? Promise.resolve(work()) : new Promise<never>(() => {});
 }
 
 export function runTask(name: string, data?: unknown) {

@@ -15,13 +15,15 @@ jest.mock('expo-notifications', () => require('./fakeNotifications'));
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { storage } = require('./phone').phone;
+  const ifRunning = require('./phone').processGate();
+  const read = (key: string) => storage.get(key) ?? null;
   return {
-    getItem: async (key: string) => storage.get(key) ?? null,
-    setItem: async (key: string, value: string) => void storage.set(key, value),
-    removeItem: async (key: string) => void storage.delete(key),
-    getAllKeys: async () => [...storage.keys()],
-    multiGet: async (keys: string[]) => keys.map((key) => [key, storage.get(key) ?? null]),
-    clear: async () => storage.clear(),
+    getItem: (key: string) => ifRunning(() => read(key)),
+    setItem: (key: string, value: string) => ifRunning(() => void storage.set(key, value)),
+    removeItem: (key: string) => ifRunning(() => void storage.delete(key)),
+    getAllKeys: () => ifRunning(() => [...storage.keys()]),
+    multiGet: (keys: string[]) => ifRunning(() => keys.map((key) => [key, read(key)])),
+    clear: () => ifRunning(() => storage.clear()),
   };
 });
 
@@ -80,12 +82,16 @@ jest.mock('axios', () => {
   const { phone } = require('./phone');
   const axios = jest.requireActual('axios');
   const http = axios.getAdapter('http');
+  const ifRunning = require('./phone').processGate();
   axios.defaults.proxy = false;
+  axios.defaults.httpAgent = new (require('node:http').Agent)();
   axios.defaults.adapter = async (config: { method: string; url: string }) => {
+    await ifRunning(() => {});
     if (!phone.isOnline) throw new axios.AxiosError('Network Error');
     const request = `${config.method.toUpperCase()} ${config.url.replace(/^\w+:\/\/[^/]+/, '')}`;
     phone.requests.push(request);
-    return phone.intercept ? phone.intercept(request, () => http(config)) : http(config);
+    const answer = phone.intercept ? phone.intercept(request, () => http(config)) : http(config);
+    return answer.finally(() => ifRunning(() => {}));
   };
   return axios;
 });

@@ -57,10 +57,11 @@ test('the last tap wins when the request before it was slow', async () => {
 test("a proxy's error page refuses nothing, and the reply is retried by itself", async () => {
   const { tap, answer } = await memberWithEvent();
   phone.intercept = async (request, forward) =>
-    request.startsWith('PUT') && count('PUT') === 1
+    request.startsWith('PUT')
       ? { status: 404, data: '<h1>Not found</h1>', headers: {}, config: {} }
       : forward();
   expect(await tap('going')).toEqual({ status: 'waiting' });
+  phone.intercept = undefined;
   await until(async () => expect(await answer()).toBe('going'));
 });
 
