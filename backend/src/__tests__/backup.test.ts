@@ -1,0 +1,83 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { pack, unpack } from '../backup/archive';
+import { restore } from '../backup/restore';
+import { loadSettings } from '../config/settings';
+import { createLogger } from '../utils/logger';
+import { startServer, temporaryFolder } from './support';
+import { CLUB_ORGANIZER } from './support/club';
+import { createServerDatabase } from './support/database';
+
+const FIXTURES = path.join(__dirname, 'fixtures');
+const KEPT = fs.readdirSync(FIXTURES).filter((name) => name.endsWith('.backup.tar.gz'));
+const FIRST = path.join(FIXTURES, KEPT[0]!);
+const log = createLogger('silent');
+const scratch = temporaryFolder();
+const newFolder = () => fs.mkdtempSync(path.join(scratch, 'folder-'));
+afterAll(() => fs.rmSync(scratch, { recursive: true }));
+
+test.each(KEPT)('%s is restored and served, and no restore overwrites it', async (name) => {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  const database = serverUrl ? await createServerDatabase(serverUrl) : undefined;
+  const env = { DATA_DIR: newFolder(), DATABASE_URL: database?.url };
+  const restoreHere = () => restore(loadSettings(env), path.join(FIXTURES, name), log);
+  await restoreHere();
+  await expect(restoreHere()).rejects.toThrow('overwrites nothing');
+
+  const server = await startServer({ env });
+  try {
+    const zoe = await server.signIn('Zoë', CLUB_ORGANIZER);
+    const [team] = await zoe.call('listTeams');
+    const params = { teamId: team!.id };
+    const events = await zoe.call('listEvents', {
+      params,
+      query: { from: '2020-01-01T00:00:00Z' },
+    });
+    const { replies } = await zoe.call('getEvent', {
+      params: { eventId: events.find(({ limit }) => limit === 1)!.id },
+    });
+    expect(replies).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: 'Ann', waitlistPos: null, note: '"Late", says Ann \\ ⚽' }),
+        expect.objectContaining({ name: 'Ben', waitlistPos: 1 }),
+      ]),
+    );
+  } finally {
+    await server.stop();
+    await database?.drop();
+  }
+});
+
+test.each<[string, (whole: Buffer) => Uint8Array]>([
+  ['cut short', (whole) => whole.subarray(0, whole.length / 2)],
+  ['missing its last byte', (whole) => whole.subarray(0, -1)],
+  [
+    'one bit off',
+    (whole) => whole.map((byte, index) => (index === whole.length >> 1 ? byte ^ 1 : byte)),
+  ],
+  ['empty', () => Buffer.alloc(0)],
+  ['no backup at all', () => Buffer.from('Dear team')],
+])('a file that is %s changes nothing', async (_damage, damage) => {
+  const file = path.join(newFolder(), 'backup.tar.gz');
+  fs.writeFileSync(file, damage(fs.readFileSync(FIRST)));
+  const settings = loadSettings({ DATA_DIR: newFolder() });
+  await expect(restore(settings, file, log)).rejects.toThrow('is damaged');
+  expect(fs.readdirSync(settings.dataDir)).toEqual([]);
+});
+
+test("another installation's uploads are not overwritten", async () => {
+  const settings = loadSettings({ DATA_DIR: newFolder() });
+  fs.mkdirSync(settings.uploadsDir);
+  fs.writeFileSync(path.join(settings.uploadsDir, 'photo'), 'theirs');
+  await expect(restore(settings, FIRST, log)).rejects.toThrow('holds other files');
+});
+
+test('a backup from a newer release is refused', async () => {
+  const [content, file] = [newFolder(), path.join(newFolder(), 'newer.tar.gz')];
+  await unpack(FIRST, content);
+  fs.writeFileSync(path.join(content, 'database/catalog.json'), '{"schemaVersion":9999999999999}');
+  await pack(content, file);
+  const settings = loadSettings({ DATA_DIR: newFolder() });
+  await expect(restore(settings, file, log)).rejects.toThrow('newer release');
+  expect(fs.readdirSync(settings.dataDir)).toEqual([]);
+});
