@@ -14,11 +14,10 @@ const project = (platform) => ({
     '^socket\\.io-client$': nodeBuild('socket.io-client', 'build/cjs/index.js'),
     '^ws$': nodeBuild('ws', 'index.js'),
   },
-  // `renderRouter` asks for fake timers. With these left real, it gets none.
+  // `renderRouter` asks for fake timers. Only `hrtime` is left to it: with nothing left, all are faked.
   fakeTimers: {
     doNotFake: [
       'Date',
-      'hrtime',
       'nextTick',
       'performance',
       'queueMicrotask',
