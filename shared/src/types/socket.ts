@@ -16,6 +16,7 @@ export interface ServerEvents {
   'team:changed': (change: { teamId: string }) => void;
   /** Sent just before the server closes a removed member's socket. */
   'team:left': (change: { teamId: string }) => void;
+  'notice:new': (notice: { id: string; teamId: string }) => void;
 }
 
 export type ServerEventName = keyof ServerEvents;

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 /**
- * Who may make a call. For `member` and `organizer`, the path's first parameter (`teamId`,
- * `eventId` or `threadId`) names the team, and the server checks it before any handler runs.
+ * Who may make a call. For `member` and `organizer`, the path's first parameter (`teamId`
+ * or `eventId`) names the team, and the server checks it before any handler runs.
  */
 export type Access = 'public' | 'user' | 'member' | 'organizer';
 
@@ -13,10 +13,9 @@ export interface Call {
   summary: string;
   access: Access;
   query?: z.ZodObject;
-  /** JSON by default; `upload` is one multipart field named `file`. */
-  body?: z.ZodType | 'upload';
-  /** What `data` holds; `file` is a download with no envelope. Left out, `data` is null. */
-  output?: z.ZodType | 'file';
+  body?: z.ZodType;
+  /** What `data` holds. Left out, `data` is null. */
+  output?: z.ZodType;
 }
 
 export type CallTable = Record<string, Call>;

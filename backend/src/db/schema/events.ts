@@ -1,0 +1,106 @@
+import type {
+  Answer,
+  EventStatus,
+  EventType,
+  PlayerGroup,
+  ReplyChannel,
+  ReplyGiver,
+} from '@turnout/shared';
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { profiles, users } from './accounts';
+import { instant } from './columns';
+import { teams } from './teams';
+
+export const events = pgTable(
+  'events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    seriesId: uuid(),
+    type: text().$type<EventType>().notNull(),
+    title: text().notNull(),
+    start: instant().notNull(),
+    meetAt: instant().notNull(),
+    end: instant().notNull(),
+    place: text().notNull(),
+    limit: integer(),
+    groups: text().array().$type<PlayerGroup[]>().notNull(),
+    status: text().$type<EventStatus>().notNull().default('scheduled'),
+    cancelReason: text().notNull().default(''),
+    /** Rises when the time, place or status changes, at `changedAt`. */
+    sequence: integer().notNull().default(0),
+    changedAt: instant(),
+    reminderOffsetMin: integer().notNull(),
+    remindAt: instant(),
+    remindedAt: instant(),
+    nudgeAt: instant(),
+  },
+  (table) => [
+    index().on(table.teamId, table.start),
+    index().on(table.seriesId),
+    index()
+      .on(table.remindAt)
+      .where(sql`remind_at is not null`),
+    index()
+      .on(table.nudgeAt)
+      .where(sql`nudge_at is not null`),
+  ],
+);
+
+const replyColumns = {
+  eventId: uuid()
+    .notNull()
+    .references(() => events.id),
+  profileId: uuid()
+    .notNull()
+    .references(() => profiles.id),
+  answer: text().$type<Answer>().notNull(),
+  note: text().notNull(),
+  by: text().$type<ReplyGiver>().notNull(),
+  channel: text().$type<ReplyChannel>().notNull(),
+  updatedBy: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** When it was tapped, which for a queued reply is before it arrived. */
+  tappedAt: instant().notNull(),
+};
+
+export const replies = pgTable(
+  'replies',
+  {
+    ...replyColumns,
+    arrival: integer(),
+    waitlistPos: integer(),
+    late: boolean().notNull(),
+    checkAgain: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.profileId] })],
+);
+
+export const replyHistory = pgTable(
+  'reply_history',
+  { id: bigserial({ mode: 'number' }).primaryKey(), ...replyColumns },
+  (table) => [index().on(table.eventId)],
+);
+
+export const acknowledgements = pgTable(
+  'acknowledgements',
+  {
+    eventId: replyColumns.eventId,
+    profileId: replyColumns.profileId,
+    sequence: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.profileId] })],
+);

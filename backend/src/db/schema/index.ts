@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './events';
+export * from './notices';
+export * from './teams';

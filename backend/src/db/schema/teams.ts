@@ -1,0 +1,55 @@
+import type { Category, Sport } from '@turnout/shared';
+import { boolean, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { profiles, users } from './accounts';
+import { instant } from './columns';
+
+export const teams = pgTable('teams', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  sport: text().$type<Sport>().notNull(),
+  timeZone: text().notNull(),
+  inviteCode: text().notNull().unique(),
+  substitutesAfterRegulars: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+});
+
+export const seasons = pgTable(
+  'seasons',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    name: text().notNull(),
+    start: date().notNull(),
+    end: date().notNull(),
+  },
+  (table) => [index().on(table.teamId)],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    /** Null for a profile that has no account. */
+    userId: uuid().references(() => users.id),
+    /** The name that this team sees. It follows the profile's. */
+    name: text().notNull(),
+    category: text().$type<Category>().notNull(),
+    role: text().notNull().default(''),
+    note: text().notNull().default(''),
+    isOrganizer: boolean().notNull().default(false),
+    /** Whoever `left` may return by the invite; whoever was `removed` may not. */
+    status: text().$type<'active' | 'left' | 'removed'>().notNull().default('active'),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.teamId, table.profileId] }),
+    index().on(table.userId, table.teamId),
+  ],
+);

@@ -1,0 +1,25 @@
+import type { CallName, CallOutput, CallParams, Calls } from '@turnout/shared';
+import type { z } from 'zod';
+import type { Actor, Context } from '../services/context';
+
+type Parsed<Name extends CallName, Key extends 'query' | 'body'> =
+  Calls[Name] extends Record<Key, infer Schema extends z.ZodType>
+    ? Record<Key, z.output<Schema>>
+    : unknown;
+
+interface Callers {
+  public: unknown;
+  user: { userId: string };
+  member: { actor: Actor };
+  organizer: { actor: Actor };
+}
+
+type Handler<Name extends CallName> = (
+  context: Context,
+  request: { params: CallParams<Name> } & Callers[Calls[Name]['access']] &
+    Parsed<Name, 'query'> &
+    Parsed<Name, 'body'>,
+) => Promise<CallOutput<Name> extends null ? void : CallOutput<Name>>;
+
+/** A handler for each call of a table. It runs after the permission check and validation. */
+export type Handlers<Table> = { [Name in keyof Table & CallName]: Handler<Name> };

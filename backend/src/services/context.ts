@@ -1,0 +1,27 @@
+import type { Settings } from '../config/settings';
+import type { Database } from '../db/database';
+import type { MailGateway } from '../gateways/mail';
+import type { PushGateway } from '../gateways/push';
+import type { RealtimeGateway } from '../gateways/realtime';
+import type { Clock } from '../utils/clock';
+import type { Logger } from '../utils/logger';
+import type { Secrets } from './secrets.service';
+
+export interface Context {
+  db: Database;
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  mail: MailGateway;
+  realtime: RealtimeGateway;
+  push: PushGateway;
+  secrets: Secrets;
+}
+
+/** An active member of one team. Every query on their behalf is scoped by `teamId`. */
+export interface Actor {
+  userId: string;
+  teamId: string;
+  profileId: string;
+  isOrganizer: boolean;
+}

@@ -1,0 +1,50 @@
+import type { Server as HttpServer } from 'node:http';
+import { idField, LIMITS } from '@turnout/shared';
+import { Server } from 'socket.io';
+import { z } from 'zod';
+import type { RealtimeGateway } from '../gateways/realtime';
+import { resolveActor } from '../services/access.service';
+import { readAccessToken } from '../services/accessTokens';
+import type { Context } from '../services/context';
+import { Refusal } from '../utils/errors';
+
+const authSchema = z.object({ token: z.string().catch(''), teamId: idField });
+const memberRoom = (teamId: string, userId: string): string => `${teamId}/${userId}`;
+
+export function createSocketServer(server: HttpServer): Server {
+  return new Server(server, { serveClient: false, maxHttpBufferSize: LIMITS.jsonBodyBytes });
+}
+
+export function createRealtime(io: Server): RealtimeGateway {
+  return {
+    toTeam: (teamId, name, payload) => void io.to(teamId).emit<string>(name, payload),
+    toMember: (teamId, userId, name, payload) =>
+      void io.to(memberRoom(teamId, userId)).emit<string>(name, payload),
+    expel(teamId, userId) {
+      const sockets = io.in(memberRoom(teamId, userId));
+      sockets.emit('team:left', { teamId });
+      sockets.disconnectSockets();
+    },
+  };
+}
+
+export function serveSockets(io: Server, context: Context): void {
+  io.use(async (socket, next) => {
+    const auth = authSchema.safeParse(socket.handshake.auth).data;
+    if (!auth) return next(new Error('not_found'));
+    try {
+      const { userId, expiresAt } = readAccessToken(context, auth.token);
+      const { teamId } = await resolveActor(context, userId, { teamId: auth.teamId });
+      await socket.join([teamId, memberRoom(teamId, userId)]);
+      const expiry = setTimeout(
+        () => socket.disconnect(),
+        expiresAt - context.clock.now().getTime(),
+      ).unref();
+      socket.on('disconnect', () => clearTimeout(expiry));
+      next();
+    } catch (error) {
+      if (!(error instanceof Refusal)) context.log.error({ err: error }, 'A socket was refused');
+      next(new Error(error instanceof Refusal ? error.code : 'unavailable'));
+    }
+  });
+}
