@@ -12,6 +12,7 @@ export * from './validation/call';
 export * from './validation/calls';
 export * from './validation/events.schema';
 export * from './validation/fields';
+export * from './validation/members.schema';
 export * from './validation/replies.schema';
 export * from './validation/teams.schema';
 export * from './constants/palette';

@@ -10,7 +10,6 @@ export const userSchema = z.object({
   hasName: z.boolean(),
   email: z.string(),
   phone: z.string().nullable(),
-  calendarUrl: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
 

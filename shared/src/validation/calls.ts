@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { authCalls } from './auth.schema';
 import type { PathParams } from './call';
 import { eventCalls } from './events.schema';
+import { memberCalls } from './members.schema';
 import { replyCalls } from './replies.schema';
 import { teamCalls } from './teams.schema';
 
@@ -9,6 +10,7 @@ import { teamCalls } from './teams.schema';
 export const calls = {
   ...authCalls,
   ...teamCalls,
+  ...memberCalls,
   ...eventCalls,
   ...replyCalls,
 };

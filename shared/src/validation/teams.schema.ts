@@ -31,8 +31,6 @@ export const teamSchema = z.object({
   profileId: idField,
   category: z.enum(CATEGORIES),
   isOrganizer: z.boolean(),
-  /** False while an organizer has added me and I have not accepted. */
-  accepted: z.boolean(),
   /** The players whom I answer for: myself if I play, then my children. */
   players: z.array(z.object({ profileId: idField, name: z.string() })),
   /** Organizers only. */
