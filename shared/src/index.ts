@@ -16,3 +16,4 @@ export * from './validation/members.schema';
 export * from './validation/replies.schema';
 export * from './validation/teams.schema';
 export * from './constants/palette';
+export * from './rules/series';

@@ -55,7 +55,7 @@ export async function send(
     if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
     throw new ApiError(0, 'offline', 'This needs a connection. Check your network and try again.');
   }
-  const isOurs = call.output === 'file' || response.data?.data !== undefined;
+  const isOurs = response.data?.data !== undefined;
   if (response.status >= 300 || !isOurs) throw failureOf(response);
   return response;
 }

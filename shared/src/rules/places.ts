@@ -40,3 +40,15 @@ export function givesUpAwaitedPlace(
 ): boolean {
   return holdsPlace(current) && answer !== 'going' && waitlistCount > 0;
 }
+
+/** Where a new answer stands before places are allotted. Repeating Going keeps the position. */
+export function placeFor(answer: Answer, current: Place | undefined, all: readonly Place[]): Place {
+  if (answer !== 'going') return { answer, arrival: null, waitlistPos: null };
+  if (current?.answer === 'going')
+    return { answer, arrival: current.arrival, waitlistPos: current.waitlistPos };
+  return {
+    answer,
+    arrival: Math.max(0, ...all.map((entry) => entry.arrival ?? 0)) + 1,
+    waitlistPos: null,
+  };
+}

@@ -14,7 +14,6 @@ export const eventSchema = linkedEventSchema.extend({
   reminderOffsetMin: z.number(),
   groups: z.array(z.enum(PLAYER_GROUPS)),
   cancelReason: z.string(),
-  rollTaken: z.boolean(),
   /** True when I have not yet acknowledged a cancellation or reschedule. */
   needsAcknowledgement: z.boolean(),
   /** One for each invited player whom I answer for. */

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addDaysToDate,
+  armReminder,
+  dateIn,
+  daysLater,
+  NO_REMINDER,
+  sameTimes,
+  spanOfDates,
+  weeklyTimes,
+  type EventTimes,
+  type NewEvent,
+  type TeamEvent,
+} from '@turnout/shared';
+import { and, eq, gte, isNotNull, lt } from 'drizzle-orm';
+import { inBatches } from '../db/batches';
+import { events } from '../db/schema';
+import type { Actor, Context } from './context';
+import { activeMembers, invites, noticesFor, type EventRow } from './eventSheets';
+import { checkOrder, checkSeasonSize, resolveTime, seasonAround } from './eventTimes';
+import { storeNotices } from './outbox.service';
+import { eventsById } from './schedule.service';
+import { changeTeam, type TeamChangeScope } from './teamChange';
+
+type Pattern = Pick<
+  EventRow,
+  'seriesId' | 'type' | 'title' | 'place' | 'limit' | 'groups' | 'reminderOffsetMin'
+>;
+
+function draftEvent(teamId: string, pattern: Pattern, times: EventTimes): EventRow {
+  const fresh = {
+    id: randomUUID(),
+    teamId,
+    status: 'scheduled',
+    cancelReason: '',
+    sequence: 0,
+    changedAt: null,
+  } as const;
+  return { ...pattern, ...times, ...NO_REMINDER, ...fresh };
+}
+
+async function addEvents(
+  change: TeamChangeScope,
+  drafts: EventRow[],
+  announced?: EventRow,
+): Promise<void> {
+  const [first] = drafts;
+  if (!first) return;
+  const armed = drafts.map((event) => ({
+    ...event,
+    ...armReminder(event, event === announced, change.now),
+  }));
+  await inBatches(armed, (batch) => change.tx.insert(events).values(batch));
+  await checkSeasonSize(change, await seasonAround(change, first.start));
+  for (const event of drafts) change.changedEventIds.add(event.id);
+}
+
+export async function createEvents(
+  context: Context,
+  actor: Actor,
+  input: NewEvent,
+): Promise<TeamEvent[]> {
+  const ids = await changeTeam(context, actor.teamId, async (change) => {
+    const { tx, team, now } = change;
+    const { start, end, meetAt, repeatWeekly, ...fields } = input;
+    const first = checkOrder({
+      meetAt: resolveTime(meetAt ?? start, team.timeZone),
+      start: resolveTime(start, team.timeZone),
+      end: resolveTime(end, team.timeZone),
+    });
+    const season = await seasonAround(change, first.start);
+    const pattern = { ...fields, seriesId: repeatWeekly ? randomUUID() : null };
+    const occurrences = repeatWeekly ? weeklyTimes(first, season.end, team.timeZone) : [first];
+    const drafts = occurrences.map((times) => draftEvent(team.id, pattern, times));
+
+    const announced = drafts.find((event) => event.start > now);
+    await addEvents(change, drafts, announced);
+    if (announced) {
+      const invited = (await activeMembers(tx, team.id)).filter((member) =>
+        invites(announced, member.category),
+      );
+      const eventCount = drafts.length - drafts.indexOf(announced);
+      await storeNotices(tx, noticesFor(invited, announced, 'invitation', { eventCount }), now);
+    }
+    return drafts.map((event) => event.id);
+  });
+  return eventsById(context, actor, ids);
+}
+
+/** The latest occurrence that was not moved by itself. */
+function usualOccurrence(latestFirst: EventRow[], zone: string): EventRow | undefined {
+  const followsTheOneBefore = (event: EventRow, index: number): boolean => {
+    const before = latestFirst[index + 1];
+    return before !== undefined && sameTimes(daysLater(before, 7, zone), event);
+  };
+  return latestFirst.find(followsTheOneBefore) ?? latestFirst[0];
+}
+
+/** Runs on the weekly series that reached a season's old end. Call it once the new end is stored. */
+export async function continueSeries(
+  change: TeamChangeScope,
+  { oldEnd, newEnd }: { oldEnd: string; newEnd: string },
+): Promise<number> {
+  const { tx, team } = change;
+  const zone = team.timeZone;
+  const lastWeek = spanOfDates(addDaysToDate(oldEnd, -6), oldEnd, zone);
+  const lastMonths = spanOfDates(addDaysToDate(oldEnd, -60), oldEnd, zone);
+  const recent = await tx
+    .select()
+    .from(events)
+    .where(
+      and(
+        eq(events.teamId, team.id),
+        isNotNull(events.seriesId),
+        gte(events.start, lastMonths.from),
+        lt(events.start, lastMonths.to),
+      ),
+    );
+  recent.sort((a, b) => b.start - a.start);
+
+  const drafts = [...new Set(recent.map((event) => event.seriesId))].flatMap((seriesId) => {
+    const series = recent.filter((event) => event.seriesId === seriesId);
+    const [last, beforeLast = last] = series;
+    const usual = usualOccurrence(series, zone);
+    const wasCalledOff = last?.status === 'canceled' && beforeLast?.status === 'canceled';
+    if (!last || !usual || last.start < lastWeek.from || wasCalledOff) return [];
+    return weeklyTimes(usual, newEnd, zone)
+      .filter((times) => dateIn(times.start, zone) > oldEnd)
+      .map((times) => draftEvent(team.id, usual, times));
+  });
+  await addEvents(change, drafts);
+  return drafts.length;
+}
