@@ -3,6 +3,7 @@ import { authHandlers } from './auth.routes';
 import { eventHandlers } from './events.routes';
 import type { Handlers } from './handler';
 import { memberHandlers } from './members.routes';
+import { noticeHandlers } from './notices.routes';
 import { replyHandlers } from './replies.routes';
 import { teamHandlers } from './teams.routes';
 
@@ -12,4 +13,5 @@ export const handlers: Handlers<Calls> = {
   ...memberHandlers,
   ...eventHandlers,
   ...replyHandlers,
+  ...noticeHandlers,
 };

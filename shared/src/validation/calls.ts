@@ -3,6 +3,7 @@ import { authCalls } from './auth.schema';
 import type { PathParams } from './call';
 import { eventCalls } from './events.schema';
 import { memberCalls } from './members.schema';
+import { noticeCalls } from './notices.schema';
 import { replyCalls } from './replies.schema';
 import { teamCalls } from './teams.schema';
 
@@ -13,6 +14,7 @@ export const calls = {
   ...memberCalls,
   ...eventCalls,
   ...replyCalls,
+  ...noticeCalls,
 };
 
 export type Calls = typeof calls;
