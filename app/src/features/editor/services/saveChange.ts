@@ -1,0 +1,54 @@
+import type { EditScope, EventChange, EventChangePreview, TeamEvent } from '@turnout/shared';
+import { choose, confirm } from '../../../components/ui';
+import { api } from '../../../lib/api';
+import { formatDay } from '../../../utils/dates';
+
+const MOST_NAMED = 8;
+
+function listOf(items: string[]): string {
+  const rest = items.length - MOST_NAMED;
+  return items.slice(0, MOST_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}
+
+function warningsOf({ demoted, leavingSeason, eventCount }: EventChangePreview): string[] {
+  const warnings = [];
+  if (demoted.length) {
+    const names = demoted.map(({ name, start }) =>
+      eventCount > 1 ? `${name} (${formatDay(start)})` : name,
+    );
+    warnings.push(`${listOf(names)} would lose a place and move to the waitlist.`);
+  }
+  if (leavingSeason.length) {
+    const days = listOf(leavingSeason.map(({ start }) => formatDay(start)));
+    warnings.push(`${days} would leave the season, and will keep the old time.`);
+  }
+  return warnings;
+}
+
+async function askScope(event: TeamEvent): Promise<EditScope | null> {
+  if (!event.seriesId) return 'this';
+  return choose({
+    title: 'Change a weekly event',
+    choices: [
+      { value: 'this', label: 'This event', detail: formatDay(event.start) },
+      { value: 'future', label: 'All future', detail: 'This one and every later week' },
+    ],
+  });
+}
+
+/** Asks what has to be asked, then saves. False when the organizer went back to the form. */
+export async function saveChange(event: TeamEvent, change: EventChange): Promise<boolean> {
+  const scope = await askScope(event);
+  if (!scope) return false;
+  const input = { params: { eventId: event.id }, body: { ...change, scope } };
+  const warnings = warningsOf(await api('previewEventChange', input));
+  const question = {
+    title: 'Save this change?',
+    message: warnings.join('\n\n'),
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Keep editing',
+  };
+  if (warnings.length && !(await confirm(question))) return false;
+  await api('updateEvent', input);
+  return true;
+}
