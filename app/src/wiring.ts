@@ -1,7 +1,8 @@
+import { repliesPlugin } from './features/replies/services/repliesPlugin';
 import { startCrashReports } from './lib/crashReports';
 import { prepareSession } from './stores/lifecycle';
 
 startCrashReports();
 
 // Each feature's `SessionPlugin`. They load with the first screen, so they import no components.
-prepareSession([]);
+prepareSession([repliesPlugin]);

@@ -1,0 +1,65 @@
+import { holdsPlace, ordinal, type EventDetail, type Reply } from '@turnout/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, Row, SectionHeading, Text } from '../../../components/ui';
+import type { Tone } from '../../../theme';
+
+type ListedReply = EventDetail['replies'][number];
+
+const GROUPS: { title: string; tone: Tone; holds: (reply: Reply) => boolean }[] = [
+  { title: 'Going', tone: 'positive', holds: holdsPlace },
+  { title: 'Waitlist', tone: 'caution', holds: (reply) => reply.waitlistPos !== null },
+  { title: 'Maybe', tone: 'caution', holds: (reply) => reply.answer === 'maybe' },
+  { title: 'Not going', tone: 'negative', holds: (reply) => reply.answer === 'not_going' },
+  { title: 'No reply', tone: 'neutral', holds: (reply) => reply.answer === null },
+];
+
+function remarksOn(reply: ListedReply): string {
+  const remarks = [
+    reply.waitlistPos !== null && ordinal(reply.waitlistPos),
+    reply.role,
+    reply.excused && 'excused',
+    !reply.excused && reply.by !== null && reply.by !== 'self' && `by ${reply.by}`,
+    reply.channel === 'email' && 'by email',
+    reply.late && 'late',
+    reply.checkAgain && 'check again',
+  ];
+  return remarks.filter(Boolean).join(' · ');
+}
+
+export function ReplyLists({ replies }: { replies: ListedReply[] }): ReactElement {
+  if (replies.length === 0) return <Text color="muted">No players are invited yet.</Text>;
+  return (
+    <>
+      {GROUPS.map(({ title, tone, holds }) => {
+        const members = replies
+          .filter(holds)
+          .sort((a, b) => (a.waitlistPos ?? 0) - (b.waitlistPos ?? 0));
+        if (members.length === 0) return null;
+        return (
+          <Column key={title} gap="sm" testID={`replies-${title}`}>
+            <SectionHeading title={`${title} (${members.length})`} tone={tone} />
+            {members.map((reply) => (
+              <Row key={reply.profileId} gap="sm">
+                <Avatar name={reply.name} size={28} />
+                <Column grow gap="none">
+                  <Text>{reply.name}</Text>
+                  {reply.note ? (
+                    <Text variant="caption" color="muted">
+                      {reply.note}
+                    </Text>
+                  ) : null}
+                </Column>
+                <Text variant="caption" color="muted" style={styles.remarks}>
+                  {remarksOn(reply)}
+                </Text>
+              </Row>
+            ))}
+          </Column>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ remarks: { maxWidth: '45%', textAlign: 'right' } });

@@ -1,0 +1,37 @@
+import {
+  ANSWER_LABELS,
+  givesUpAwaitedPlace,
+  type Answer,
+  type Reply,
+  type TeamEvent,
+} from '@turnout/shared';
+import { confirm } from '../../../components/ui';
+import { enqueue } from '../../../stores/queue';
+import { formatDay } from '../../../utils/dates';
+
+/** Resolves to false when the person chose to keep their place after all. */
+export async function sendReply(
+  event: TeamEvent,
+  current: Reply,
+  answer: Answer,
+  note?: string,
+): Promise<boolean> {
+  if (givesUpAwaitedPlace(current, answer, event.waitlistCount)) {
+    const isSure = await confirm({
+      title: 'Give up this place?',
+      message: `${current.name}'s place goes to the first on the waitlist.`,
+      confirmLabel: 'Give up place',
+      cancelLabel: 'Keep place',
+      danger: true,
+    });
+    if (!isSure) return false;
+  }
+  await enqueue(
+    'setReply',
+    { params: { eventId: event.id, profileId: current.profileId }, body: { answer, note } },
+    {
+      label: `${ANSWER_LABELS[answer]} for ${current.name}, ${event.title} on ${formatDay(event.start)}`,
+    },
+  );
+  return true;
+}

@@ -1,0 +1,46 @@
+import type { TeamEvent } from '@turnout/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Badge, Card, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { formatSpan, formatTime, viewerTime } from '../../../utils/dates';
+import { MyReply } from '../../replies/components/MyReply';
+import { EVENT_ICONS, takesReplies, turnoutLabel } from '../services/eventFacts';
+
+export function EventCard({ event }: { event: TeamEvent }): ReactElement {
+  const isCanceled = event.status === 'canceled';
+  const facts = [
+    formatSpan(event.start),
+    viewerTime(event.start),
+    !isCanceled && event.meetAt !== event.start && `meet ${formatTime(event.meetAt)}`,
+    isCanceled ? event.cancelReason : event.place,
+  ];
+  return (
+    <Card aria-label={`${event.title}, ${formatSpan(event.start)}`} testID={`event-${event.id}`}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/teams/${event.teamId}/events/${event.id}`)}
+      >
+        <Row>
+          <Icon name={EVENT_ICONS[event.type]} />
+          <Column grow gap="none">
+            <Text variant="strong" style={isCanceled && { textDecorationLine: 'line-through' }}>
+              {event.title}
+            </Text>
+            <Text variant="caption" color="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          {isCanceled ? (
+            <Badge label="Canceled" tone="negative" />
+          ) : (
+            <Badge label={turnoutLabel(event)} />
+          )}
+        </Row>
+      </Touchable>
+      {takesReplies(event) &&
+        event.myReplies.map((reply) => (
+          <MyReply key={reply.profileId} event={event} reply={reply} />
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import type { TeamEvent } from '@turnout/shared';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Banner, QueryState, Screen, toastError } from '../../../components/ui';
+import { api } from '../../../lib/api';
+import { MyReply } from '../../replies/components/MyReply';
+import { ReplyLists } from '../../replies/components/ReplyLists';
+import { useTeam } from '../../teams/hooks/useTeam';
+import { takesReplies } from '../services/eventFacts';
+import { refreshEvents, updateCachedEvent, useEvent } from '../hooks/useEvents';
+import { EventSummary } from './EventSummary';
+import { OrganizerMenu } from './OrganizerMenu';
+
+async function acknowledge({ id }: TeamEvent): Promise<void> {
+  await api('acknowledgeEvent', { params: { eventId: id } });
+  updateCachedEvent(id, (event) => ({ ...event, needsAcknowledgement: false }));
+}
+
+export function EventScreen(): ReactElement {
+  const team = useTeam();
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const query = useEvent(team.id, eventId);
+
+  return (
+    <Screen
+      title="Event"
+      back={`/teams/${team.id}`}
+      actions={team.isOrganizer && query.data && <OrganizerMenu event={query.data} />}
+      onRefresh={() => refreshEvents(team.id)}
+    >
+      <QueryState query={query}>
+        {(event) => (
+          <>
+            {event.needsAcknowledgement && (
+              <Banner
+                tone="caution"
+                title={event.status === 'canceled' ? 'This event is off.' : 'This event changed.'}
+                message="Let the organizer know you've seen it."
+                action={{
+                  label: 'Got it',
+                  onPress: () => void acknowledge(event).catch(toastError),
+                }}
+              />
+            )}
+            <EventSummary event={event} />
+            {takesReplies(event) &&
+              event.myReplies.map((reply) => (
+                <MyReply key={reply.profileId} detailed event={event} reply={reply} />
+              ))}
+            <ReplyLists replies={event.replies} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { replyLabel, type EventDetail, type Reply } from '@turnout/shared';
+import { useState, type ReactElement } from 'react';
+import { ActionMenu, choose, toast, toastError } from '../../../components/ui';
+import { api } from '../../../lib/api';
+import { EventEditor } from '../../editor/components/EventEditor';
+import { ReplySheet } from '../../replies/components/ReplySheet';
+import { takesReplies } from '../services/eventFacts';
+import { updateCachedEvent } from '../hooks/useEvents';
+import { CancelSheet, SCOPE_OPTIONS } from './CancelSheet';
+
+async function undoCancellation(event: EventDetail): Promise<void> {
+  const scope = event.seriesId
+    ? await choose({ title: 'Undo cancellation', choices: SCOPE_OPTIONS })
+    : 'this';
+  if (!scope) return;
+  const restored = await api('restoreEvent', { params: { eventId: event.id }, body: { scope } });
+  updateCachedEvent(event.id, () => restored);
+  toast(`${event.title} is back on`);
+}
+
+export function OrganizerMenu({ event }: { event: EventDetail }): ReactElement {
+  const [sheet, setSheet] = useState<'edit' | 'cancel' | null>(null);
+  const [player, setPlayer] = useState<Reply | null>(null);
+  const close = (): void => setSheet(null);
+  const players = event.replies.map((reply) => ({
+    value: reply,
+    label: reply.name,
+    detail: replyLabel(reply),
+  }));
+
+  return (
+    <>
+      <ActionMenu
+        title={event.title}
+        items={[
+          { label: 'Edit event', icon: 'create-outline', onPress: () => setSheet('edit') },
+          takesReplies(event) &&
+            players.length > 0 && {
+              label: 'Reply for someone',
+              icon: 'person-outline',
+              onPress: () => void choose({ title: 'Reply for', choices: players }).then(setPlayer),
+            },
+          event.status === 'canceled'
+            ? {
+                label: 'Undo cancellation',
+                icon: 'arrow-undo-outline',
+                onPress: () => void undoCancellation(event).catch(toastError),
+              }
+            : {
+                label: 'Cancel event',
+                icon: 'close-circle-outline',
+                danger: true,
+                onPress: () => setSheet('cancel'),
+              },
+        ]}
+      />
+      {sheet === 'edit' && <EventEditor event={event} onClose={close} />}
+      {sheet === 'cancel' && <CancelSheet event={event} onClose={close} />}
+      {player && (
+        <ReplySheet
+          title={`Reply for ${player.name}`}
+          event={event}
+          reply={player}
+          onClose={() => setPlayer(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { EVENT_TYPE_LABELS, EVENT_TYPES, LIMITS, type EventType } from '@turnout/shared';
+import { useState, type ReactElement } from 'react';
+import {
+  Banner,
+  Button,
+  Column,
+  FilterPills,
+  FloatingButton,
+  QueryState,
+  Screen,
+  type Option,
+} from '../../../components/ui';
+import { refreshTeam } from '../../../lib/queryClient';
+import { dateOf, formatDay, shiftDate } from '../../../utils/dates';
+import { EventEditor } from '../../editor/components/EventEditor';
+import { useTeam } from '../../teams/hooks/useTeam';
+import { useEvents } from '../hooks/useEvents';
+import { EventCard } from './EventCard';
+import { PAGE_SIZE, ScheduleHeader } from './ScheduleHeader';
+
+const TYPE_OPTIONS: Option<EventType | undefined>[] = [
+  { value: undefined, label: 'All' },
+  ...EVENT_TYPES.map((value) => ({ value, label: `${EVENT_TYPE_LABELS[value]}s` })),
+];
+
+export function ScheduleScreen(): ReactElement {
+  const team = useTeam();
+  /** Null shows what has not ended yet. */
+  const [day, setDay] = useState<string | null>(null);
+  const [type, setType] = useState<EventType>();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [isAdding, setIsAdding] = useState(false);
+  // A day earlier in UTC covers the day's start in any zone; the surplus is dropped below.
+  const events = useEvents(team.id, {
+    limit,
+    from: day ? `${shiftDate(day, -1)}T00:00:00Z` : undefined,
+  });
+  const shown = events.data?.filter(
+    (event) => (!type || event.type === type) && (!day || dateOf(event.end) >= day),
+  );
+  const hasMore = events.data?.length === limit && limit < LIMITS.eventsPerPage;
+  const add = { label: 'Add event', onPress: () => setIsAdding(true) };
+
+  return (
+    <Screen
+      title="Schedule"
+      header={<ScheduleHeader day={day ?? team.today} onSelect={setDay} />}
+      onRefresh={() => refreshTeam(team.id)}
+      floating={team.isOrganizer && <FloatingButton {...add} />}
+    >
+      <Column>
+        <FilterPills label="Event type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+        {day && (
+          <Banner
+            icon="calendar-outline"
+            message={`From ${formatDay(day)}`}
+            action={{ label: 'Show upcoming', onPress: () => setDay(null) }}
+          />
+        )}
+        <QueryState
+          query={{ ...events, data: shown }}
+          empty={{
+            icon: 'calendar-outline',
+            title: `No upcoming ${type ?? 'event'}s`,
+            hint: team.isOrganizer
+              ? 'Add a practice, a game or a tournament, and your team can reply.'
+              : 'Events show up here as soon as an organizer adds them.',
+            action: team.isOrganizer ? { ...add, label: 'Schedule an event' } : undefined,
+          }}
+        >
+          {(list) => list.map((event) => <EventCard key={event.id} event={event} />)}
+        </QueryState>
+        {hasMore && (
+          <Button
+            variant="secondary"
+            label="Show later events"
+            onPress={() => setLimit(limit + PAGE_SIZE)}
+          />
+        )}
+      </Column>
+      {isAdding && <EventEditor onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

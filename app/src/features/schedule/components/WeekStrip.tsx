@@ -1,0 +1,81 @@
+import { LIMITS } from '@turnout/shared';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row, Text, Touchable } from '../../../components/ui';
+import { darkColors, makeStyles, radius, space } from '../../../theme';
+import { dateOf, formatDay, formatWith, shiftDate } from '../../../utils/dates';
+import { useTeam } from '../../teams/hooks/useTeam';
+import { useEvents } from '../hooks/useEvents';
+
+export interface DayChoice {
+  day: string;
+  onSelect: (day: string) => void;
+}
+
+export function WeekStrip({ day, onSelect }: DayChoice): ReactElement {
+  const styles = useStyles();
+  const team = useTeam();
+  const monday = shiftDate(day, -((new Date(day).getUTCDay() + 6) % 7));
+  // A day more on each side covers the week in any zone.
+  const { data: events = [] } = useEvents(team.id, {
+    from: `${shiftDate(monday, -1)}T00:00:00Z`,
+    to: `${shiftDate(monday, 8)}T00:00:00Z`,
+    limit: LIMITS.eventsPerPage,
+  });
+
+  return (
+    <Row role="group" aria-label="Week" gap="none">
+      {Array.from({ length: 7 }, (_, index) => shiftDate(monday, index)).map((date) => {
+        const isBusy = events.some(
+          (event) => event.status === 'scheduled' && dateOf(event.start) === date,
+        );
+        const selected = date === day;
+        return (
+          <Touchable
+            key={date}
+            aria-label={`${formatDay(date)}${isBusy ? ', has events' : ''}`}
+            selected={selected}
+            onPress={() => onSelect(date)}
+            style={styles.day}
+          >
+            <Text variant="micro" color="onHeader" maxFontSizeMultiplier={1.3}>
+              {formatWith(date, { weekday: 'short' }).toUpperCase()}
+            </Text>
+            <View
+              style={[
+                styles.circle,
+                date === team.today && styles.today,
+                selected && styles.selected,
+              ]}
+            >
+              <Text
+                variant="strong"
+                color={selected ? 'headerBottom' : 'onHeader'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {Number(date.slice(8))}
+              </Text>
+            </View>
+            <View style={[styles.dot, !isBusy && styles.hidden]} />
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: space.xs },
+  circle: {
+    width: 36,
+    height: 36,
+    borderRadius: radius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { backgroundColor: colors.headerButton },
+  selected: { backgroundColor: colors.onHeader },
+  // The header is dark in both themes.
+  dot: { width: 5, height: 5, borderRadius: radius.full, backgroundColor: darkColors.positive },
+  hidden: { opacity: 0 },
+}));
