@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Column, Screen } from '../../../components/ui';
 import { ProfileSection } from '../../account/components/ProfileSection';
+import { LeaveTeamSection } from '../../roster/components/LeaveTeamSection';
 import { SeasonsSection } from '../../teams/components/SeasonsSection';
 import { TeamDetailsSection } from '../../teams/components/TeamDetailsSection';
 
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
         <ProfileSection />
         <TeamDetailsSection />
         <SeasonsSection />
+        <LeaveTeamSection />
       </Column>
     </Screen>
   );

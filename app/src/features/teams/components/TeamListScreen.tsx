@@ -82,6 +82,12 @@ export function TeamListScreen(): ReactElement {
           variant={teams.data?.length ? 'secondary' : 'primary'}
           onPress={() => setIsCreating(true)}
         />
+        <Button
+          label="Scan QR"
+          icon="qr-code-outline"
+          variant="secondary"
+          onPress={() => router.push('/scan')}
+        />
       </Column>
       {isCreating && <CreateTeamSheet onClose={() => setIsCreating(false)} />}
     </Screen>

@@ -19,32 +19,11 @@ export const SECTIONS: TeamSection[] = [
     details: ['events', 'excuses'],
   },
   {
-    path: 'board',
-    label: 'Board',
-    icon: 'megaphone-outline',
-    activeIcon: 'megaphone',
-    details: [],
-  },
-  {
-    path: 'discussions',
-    label: 'Discussions',
-    icon: 'chatbubble-outline',
-    activeIcon: 'chatbubble',
-    details: ['threads'],
-  },
-  {
     path: 'roster',
     label: 'Roster',
     icon: 'people-outline',
     activeIcon: 'people',
     details: ['members'],
-  },
-  {
-    path: 'stats',
-    label: 'Stats',
-    icon: 'stats-chart-outline',
-    activeIcon: 'stats-chart',
-    details: ['players'],
   },
   {
     path: 'settings',

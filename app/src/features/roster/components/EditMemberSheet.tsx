@@ -1,0 +1,75 @@
+import {
+  calls,
+  CATEGORIES,
+  CATEGORY_LABELS,
+  COMMON_ROLES,
+  SPORTS,
+  type Member,
+} from '@turnout/shared';
+import type { ReactElement } from 'react';
+import {
+  Checkbox,
+  Field,
+  FilterPills,
+  FormSheet,
+  Select,
+  TextField,
+  useForm,
+} from '../../../components/ui';
+import { api } from '../../../lib/api';
+import { refreshTeam } from '../../../lib/queryClient';
+import { useTeam } from '../../teams/hooks/useTeam';
+
+export interface MemberSheetProps {
+  member: Member;
+  onClose: () => void;
+}
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
+
+export function EditMemberSheet({ member, onClose }: MemberSheetProps): ReactElement {
+  const team = useTeam();
+  const { profileId, role, category, note, isOrganizer } = member;
+  const form = useForm({
+    schema: calls.updateMember.body,
+    initial: { role, category, note, isOrganizer },
+    async onSubmit(body) {
+      await api('updateMember', { params: { teamId: team.id, profileId }, body });
+      await refreshTeam(team.id);
+      onClose();
+    },
+  });
+  // The present role stays on offer after the team has changed its sport.
+  const roles = [...new Set(['', ...SPORTS[team.sport].roles, ...COMMON_ROLES, role])];
+  return (
+    <FormSheet title={`Edit ${member.name}`} form={form} submitLabel="Save" onClose={onClose}>
+      <Select
+        label="Role"
+        options={roles.map((value) => ({ value, label: value || 'No role' }))}
+        {...form.field('role')}
+      />
+      <Field
+        label="Category"
+        error={form.errors.category}
+        hint={
+          form.values.category === category
+            ? undefined
+            : 'They give up their place at events to which this group is not invited.'
+        }
+      >
+        <FilterPills wrap label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} />
+      </Field>
+      <TextField
+        multiline
+        label="Note"
+        hint="The whole team can read this."
+        {...form.field('note')}
+      />
+      <Checkbox
+        label="Organizer"
+        detail="Can change the schedule, the roster and the team's settings."
+        {...form.field('isOrganizer')}
+      />
+    </FormSheet>
+  );
+}

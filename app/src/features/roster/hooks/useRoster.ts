@@ -1,0 +1,40 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { FormerMember, Member } from '@turnout/shared';
+import { toast, toastError } from '../../../components/ui';
+import { api } from '../../../lib/api';
+import { refreshTeam, teamKey } from '../../../lib/queryClient';
+import { useTeam } from '../../teams/hooks/useTeam';
+
+export function useMembers(): UseQueryResult<Member[]> {
+  const teamId = useTeam().id;
+  return useQuery({
+    queryKey: teamKey(teamId, 'members'),
+    queryFn: () => api('listMembers', { params: { teamId } }),
+  });
+}
+
+export function useFormerMembers(): UseQueryResult<FormerMember[]> {
+  const teamId = useTeam().id;
+  return useQuery({
+    queryKey: teamKey(teamId, 'formerMembers'),
+    queryFn: () => api('listFormerMembers', { params: { teamId } }),
+  });
+}
+
+/** Makes a change, reloads the team, and says how it went. */
+export function useRosterChange(
+  change: (teamId: string) => Promise<unknown>,
+  done: string,
+): UseMutationResult<unknown, unknown, void> {
+  const teamId = useTeam().id;
+  return useMutation({
+    mutationFn: () => change(teamId).then(() => refreshTeam(teamId)),
+    onSuccess: () => toast(done, { tone: 'positive' }),
+    onError: toastError,
+  });
+}
