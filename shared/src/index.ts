@@ -5,6 +5,7 @@ export * from './constants/vocabulary';
 export * from './rules/notices';
 export * from './rules/places';
 export * from './rules/reminders';
+export * from './rules/seasons';
 export * from './rules/wording';
 export * from './rules/zones';
 export * from './types/socket';

@@ -1,0 +1,13 @@
+import { HOUR_MS } from '@turnout/shared';
+import { clearExpiredTokens } from '../services/sessions.service';
+import { clearExpiredCodes } from '../services/signInCodes.service';
+import type { Job } from './job';
+
+export const clearExpiredJob: Job = {
+  name: 'clear-expired',
+  everyMs: HOUR_MS,
+  async run(context) {
+    await clearExpiredCodes(context);
+    await clearExpiredTokens(context);
+  },
+};

@@ -1,0 +1,14 @@
+import type { authCalls } from '@turnout/shared';
+import { refreshSession, signIn, signOut } from '../services/sessions.service';
+import { requestCode } from '../services/signInCodes.service';
+import { getUser, updateUser } from '../services/users.service';
+import type { Handlers } from './handler';
+
+export const authHandlers: Handlers<typeof authCalls> = {
+  requestCode: (context, { body }) => requestCode(context, body.email),
+  signIn: (context, { body }) => signIn(context, body),
+  refreshTokens: (context, { body }) => refreshSession(context, body.refreshToken),
+  signOut: (context, { body }) => signOut(context, body.refreshToken),
+  getMe: (context, { userId }) => getUser(context.db, userId),
+  updateMe: (context, { userId, body }) => updateUser(context, userId, body),
+};

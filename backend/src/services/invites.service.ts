@@ -1,0 +1,80 @@
+import { randomBytes } from 'node:crypto';
+import { LIMITS, type Category, type Invite, type Team } from '@turnout/shared';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { memberships, teams } from '../db/schema';
+import { conflict, forbidden, Refusal } from '../utils/errors';
+import { changeAndAnnounce } from './announcedChange';
+import type { Actor, Context } from './context';
+import { activeRosterOf } from './members.service';
+import { settleOpenEvents } from './places.service';
+import { describeInvite, getTeam } from './teamViews.service';
+import { activeMembershipsOf, getUser, lockUser } from './users.service';
+
+interface Enrollment {
+  teamId: string;
+  userId: string;
+  category: Category;
+  isOrganizer: boolean;
+  joinedAt: number;
+}
+
+const unknownInvite = (): Refusal =>
+  new Refusal(404, 'not_found', 'This invite no longer works. Ask an organizer for a new link.');
+
+export function newInviteCode(): string {
+  return randomBytes(10).toString('hex');
+}
+
+/** Puts a user on a roster, or back on it, within the limits of both. */
+export async function enroll(tx: Database, enrollment: Enrollment): Promise<void> {
+  const { teamId, userId } = enrollment;
+  await lockUser(tx, userId);
+  if ((await tx.$count(memberships, activeMembershipsOf(userId))) >= LIMITS.teamsPerUser) {
+    throw conflict('too_many_teams', `You can be in at most ${LIMITS.teamsPerUser} teams`);
+  }
+  if ((await tx.$count(memberships, activeRosterOf(teamId))) >= LIMITS.membersPerTeam) {
+    throw conflict('team_full', `A team can have at most ${LIMITS.membersPerTeam} members`);
+  }
+  const { profileId, name } = await getUser(tx, userId);
+  const entry = { ...enrollment, profileId, name, status: 'active' as const };
+  await tx
+    .insert(memberships)
+    .values(entry)
+    .onConflictDoUpdate({ target: [memberships.teamId, memberships.profileId], set: entry });
+}
+
+export async function acceptInvite(context: Context, userId: string, code: string): Promise<Team> {
+  const inviteCode = code.toLowerCase();
+  const [invited] = await context.db
+    .select({ teamId: teams.id })
+    .from(teams)
+    .where(eq(teams.inviteCode, inviteCode));
+  if (!invited) throw unknownInvite();
+  const { teamId } = invited;
+
+  await changeAndAnnounce(context, teamId, async (change) => {
+    const { tx, team, now } = change;
+    // The invite may have been replaced while this waited for the lock.
+    if (team.inviteCode !== inviteCode) throw unknownInvite();
+    const [earlier] = await tx
+      .select({ status: memberships.status })
+      .from(memberships)
+      .where(and(eq(memberships.teamId, teamId), eq(memberships.userId, userId)));
+    if (earlier?.status === 'active') return;
+    if (earlier?.status === 'removed') {
+      throw forbidden('You were removed from this team. Ask an organizer to let you back in.');
+    }
+    await enroll(tx, { teamId, userId, category: 'regular', isOrganizer: false, joinedAt: now });
+    await settleOpenEvents(change);
+  });
+  return getTeam(context, { userId, teamId });
+}
+
+export function regenerateInvite(context: Context, { teamId }: Actor): Promise<Invite> {
+  return changeAndAnnounce(context, teamId, async ({ tx }) => {
+    const inviteCode = newInviteCode();
+    await tx.update(teams).set({ inviteCode }).where(eq(teams.id, teamId));
+    return describeInvite(context, inviteCode);
+  });
+}

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import type { ProfileChange, User } from '@turnout/shared';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { memberships, profiles, users } from '../db/schema';
+import { unauthorized } from '../utils/errors';
+import type { Context } from './context';
+
+async function findUser(db: Database, condition: SQL): Promise<User | undefined> {
+  const [row] = await db
+    .select({ user: users, name: profiles.displayName })
+    .from(users)
+    .innerJoin(profiles, eq(profiles.id, users.profileId))
+    .where(condition);
+  if (!row) return undefined;
+  const { id, profileId, email, phone } = row.user;
+  const name = row.name || email.slice(0, email.indexOf('@'));
+  return { id, profileId, name, hasName: row.name !== '', email, phone };
+}
+
+export async function getUser(db: Database, userId: string): Promise<User> {
+  const user = await findUser(db, eq(users.id, userId));
+  if (!user) throw unauthorized();
+  return user;
+}
+
+/** Take it after a team's lock, never before. */
+export async function lockUser(tx: Database, userId: string): Promise<void> {
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+}
+
+/** Only for the holder of a redeemed code, which is what keeps two callers apart. */
+export function findOrCreateUser({ db, clock }: Context, email: string): Promise<User> {
+  return db.transaction(async (tx) => {
+    const existing = await findUser(tx, eq(users.email, email));
+    if (existing) return existing;
+    const [id, profileId] = [randomUUID(), randomUUID()];
+    await tx.insert(profiles).values({ id: profileId, displayName: '' });
+    await tx.insert(users).values({ id, profileId, email, createdAt: clock.now().getTime() });
+    return getUser(tx, id);
+  });
+}
+
+export async function updateUser(
+  { db, realtime }: Context,
+  userId: string,
+  { name, phone }: ProfileChange,
+): Promise<User> {
+  const user = await db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    if (phone !== undefined) {
+      await tx
+        .update(users)
+        .set({ phone: phone || null })
+        .where(eq(users.id, userId));
+    }
+    const current = await getUser(tx, userId);
+    if (name === undefined) return current;
+    await tx.update(profiles).set({ displayName: name }).where(eq(profiles.id, current.profileId));
+    await tx.update(memberships).set({ name }).where(activeMembershipsOf(userId));
+    return { ...current, name, hasName: true };
+  });
+  const joined = await db
+    .select({ teamId: memberships.teamId })
+    .from(memberships)
+    .where(activeMembershipsOf(userId));
+  for (const { teamId } of joined) realtime.toTeam(teamId, 'team:changed', { teamId });
+  return user;
+}
+
+export function activeMembershipsOf(userId: string): SQL | undefined {
+  return and(eq(memberships.userId, userId), eq(memberships.status, 'active'));
+}

@@ -1,0 +1,23 @@
+import { LIMITS } from '../constants/limits';
+
+/** Dates as `YYYY-MM-DD`, both included. */
+export interface DateRange {
+  start: string;
+  end: string;
+}
+
+export function rangesOverlap(one: DateRange, other: DateRange): boolean {
+  return one.start <= other.end && other.start <= one.end;
+}
+
+export function isSeasonTooLong({ start, end }: DateRange): boolean {
+  const latestEnd = new Date(start);
+  latestEnd.setUTCMonth(latestEnd.getUTCMonth() + LIMITS.monthsPerSeason);
+  return Date.parse(end) > latestEnd.getTime();
+}
+
+/** "2027", or "2026/27" for a season that crosses New Year. */
+export function defaultSeasonName({ start, end }: DateRange): string {
+  const year = start.slice(0, 4);
+  return end.startsWith(year) ? year : `${year}/${end.slice(2, 4)}`;
+}
