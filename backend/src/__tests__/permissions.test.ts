@@ -1,0 +1,108 @@
+import { calls, type CallName } from '@turnout/shared';
+import { serverForFile, type Client } from './support';
+
+const server = serverForFile();
+
+const CALLERS = ['signed out', 'outsider', 'removed member', 'member', 'organizer'] as const;
+const IN = 'let in';
+
+const ANYONE = [IN, IN, IN, IN, IN];
+const SIGNED_IN = [401, IN, IN, IN, IN];
+const MEMBERS = [401, 404, 404, IN, IN];
+const ORGANIZERS = [401, 404, 404, 403, IN];
+
+/** Written by hand, not read from `access`, so that a wrong entry in the call table fails here. */
+const EXPECTED: Record<string, (number | string)[]> = {
+  requestCode: ANYONE,
+  signIn: ANYONE,
+  refreshTokens: ANYONE,
+  signOut: ANYONE,
+  getMe: SIGNED_IN,
+  updateMe: SIGNED_IN,
+  createTeam: SIGNED_IN,
+  listTeams: SIGNED_IN,
+  getTeam: MEMBERS,
+  updateTeam: ORGANIZERS,
+  createSeason: ORGANIZERS,
+  updateSeason: ORGANIZERS,
+  listMembers: MEMBERS,
+  updateMember: ORGANIZERS,
+  removeMember: ORGANIZERS,
+  listFormerMembers: ORGANIZERS,
+  readmitMember: ORGANIZERS,
+  regenerateInvite: ORGANIZERS,
+  acceptInvite: [401, IN, 403, IN, IN],
+  createEvents: ORGANIZERS,
+  listEvents: MEMBERS,
+  listMyEvents: SIGNED_IN,
+  getEvent: MEMBERS,
+  updateEvent: ORGANIZERS,
+  previewEventChange: ORGANIZERS,
+  cancelEvent: ORGANIZERS,
+  restoreEvent: ORGANIZERS,
+  acknowledgeEvent: MEMBERS,
+  listAcknowledgements: ORGANIZERS,
+  setReply: ORGANIZERS,
+  replyByLink: ANYONE,
+  listReplyHistory: ORGANIZERS,
+  listNotices: SIGNED_IN,
+  listReminders: SIGNED_IN,
+};
+
+/** Where a service decides who may, the body must be valid for the call to get that far. */
+const BODIES: Partial<Record<CallName, object>> = { setReply: { answer: 'going' } };
+
+async function signInEveryone() {
+  return {
+    organizer: await server.signIn('Organizer'),
+    member: await server.signIn('Member'),
+    teammate: await server.signIn('Teammate'),
+    removed: await server.signIn('Removed'),
+    outsider: await server.signIn('Outsider'),
+  };
+}
+
+let people: Awaited<ReturnType<typeof signInEveryone>>;
+beforeAll(async () => {
+  people = await signInEveryone();
+  // Rights in one team must count for nothing in another.
+  await server.team({ organizer: people.outsider });
+  await server.team({ organizer: people.member });
+});
+
+/** A team of its own for each call. `profileId` is a teammate's, never the caller's own. */
+async function freshParams(name: CallName): Promise<Record<string, string>> {
+  const { organizer, member, teammate, removed } = people;
+  const team = await server.team({ organizer });
+  const [teamId, code] = [team.id, team.inviteCode];
+  for (const user of [member, teammate]) await user.call('acceptInvite', { params: { code } });
+  const { seasons } = await removed.call('acceptInvite', { params: { code } });
+  await organizer.call('removeMember', { params: { teamId, profileId: removed.profileId } });
+  return {
+    teamId,
+    code,
+    token: 'unchecked',
+    seasonId: seasons[0]!.id,
+    profileId: (name === 'readmitMember' ? removed : teammate).profileId,
+    ...(calls[name].path.includes(':eventId') && { eventId: (await team.event()).id }),
+  };
+}
+
+test.each(Object.keys(calls) as CallName[])('%s lets in only those who may', async (name) => {
+  const expected = EXPECTED[name];
+  if (!expected) throw new Error(`Say in EXPECTED who may call ${name}`);
+  const params = calls[name].path.includes(':') ? await freshParams(name) : {};
+  const clients: Client[] = [
+    server.anonymous,
+    people.outsider,
+    people.removed,
+    people.member,
+    people.organizer,
+  ];
+  for (const [index, client] of clients.entries()) {
+    const { status } = await client.attempt(name, { params, body: BODIES[name] });
+    // Input and rules are checked after permission, so 400 and 409 mean that the caller got in.
+    const outcome = [200, 400, 409].includes(status) ? IN : status;
+    expect([CALLERS[index], outcome]).toEqual([CALLERS[index], expected[index]]);
+  }
+});
