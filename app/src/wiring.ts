@@ -1,8 +1,9 @@
 import { repliesPlugin } from './features/replies/services/repliesPlugin';
+import { pushPlugin } from './features/push/services/pushPlugin';
 import { startCrashReports } from './lib/crashReports';
 import { prepareSession } from './stores/lifecycle';
 
 startCrashReports();
 
 // Each feature's `SessionPlugin`. They load with the first screen, so they import no components.
-prepareSession([repliesPlugin]);
+prepareSession([repliesPlugin, pushPlugin]);

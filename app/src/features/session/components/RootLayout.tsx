@@ -10,6 +10,7 @@ import { flushQueue } from '../../../stores/queue';
 import { restoreSession, useIsSignedIn } from '../../../stores/session';
 import { useColors } from '../../../theme';
 
+import { useOpenTappedScreen } from '../../push/hooks/useOpenTappedScreen';
 import { ScreenBoundary } from './CrashScreen';
 import { QueueProblems } from './QueueProblems';
 import { SignInGate } from './SignInGate';
@@ -27,6 +28,7 @@ function Live(): null {
 export function RootLayout(): ReactElement {
   const backgroundColor = useColors().page;
   const isSignedIn = useIsSignedIn();
+  useOpenTappedScreen();
   useEffect(() => void restoreSession().then(flushQueue), []);
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Column, Screen } from '../../../components/ui';
 import { ProfileSection } from '../../account/components/ProfileSection';
 import { LeaveTeamSection } from '../../roster/components/LeaveTeamSection';
+import { PermissionBanner } from '../../push/components/PermissionBanner';
 import { SeasonsSection } from '../../teams/components/SeasonsSection';
 import { TeamDetailsSection } from '../../teams/components/TeamDetailsSection';
 
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <Column gap="xxl">
         <ProfileSection />
+        <PermissionBanner explainRefusal />
         <TeamDetailsSection />
         <SeasonsSection />
         <LeaveTeamSection />

@@ -16,6 +16,7 @@ import {
 } from '../../../components/ui';
 import { catchUp } from '../../../stores/catchUp';
 import { useStoredInvite } from '../../../stores/invite';
+import { PermissionBanner } from '../../push/components/PermissionBanner';
 import { useTeams } from '../hooks/useTeam';
 import { CreateTeamSheet } from './CreateTeamSheet';
 
@@ -69,6 +70,7 @@ export function TeamListScreen(): ReactElement {
       >
         {(list) => (
           <Column>
+            <PermissionBanner />
             {list.map((team) => (
               <TeamCard key={team.id} team={team} />
             ))}
