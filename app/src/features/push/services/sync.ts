@@ -85,7 +85,7 @@ async function sync(): Promise<void> {
   const fired = (await armedReminders.read()).filter(
     ({ id, at }) => !idsOf(armed).includes(id) && Math.abs(Date.now() - at) < 30 * DAY_MS,
   );
-  // What happened before this device signed in is in the in-app list, and is no news.
+  // What happened before this device signed in is no news.
   const seen = (await sentIds.read()) ?? idsOf(notices);
   const plan = planNotifications(notices, seen, fired);
 
