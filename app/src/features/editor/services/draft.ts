@@ -103,14 +103,21 @@ export function inputOf(draft: EventDraft): EventInput {
   };
 }
 
-/** Only what differs, so that "All future" leaves each occurrence's other fields alone. */
+/**
+ * Only what differs, so that "All future" leaves each occurrence's other fields alone. The three
+ * times go together, since the server moves one that is left out along with the start.
+ */
 export function changesBetween(before: EventDraft, after: EventDraft): Partial<EventInput> {
   const old: Record<string, unknown> = inputOf(before);
-  return Object.fromEntries(
-    Object.entries(inputOf(after)).filter(
+  const input = inputOf(after);
+  const changes: Partial<EventInput> = Object.fromEntries(
+    Object.entries(input).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(old[name]),
     ),
   );
+  const { start, end, meetAt } = input;
+  const isMoved = changes.start ?? changes.end ?? changes.meetAt;
+  return isMoved ? { ...changes, start, end, meetAt } : changes;
 }
 
 /** A title that was never typed follows the type. */
