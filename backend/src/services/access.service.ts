@@ -1,30 +1,30 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { events, memberships } from '../db/schema';
+import { perDatabase } from '../db/perDatabase';
 import { notFound } from '../utils/errors';
 import type { Actor, Context } from './context';
 
 export type Scope = { teamId: string } | { eventId: string };
 
-/** A team that one is not in looks the same as one that does not exist. */
-export async function resolveActor({ db }: Context, userId: string, scope: Scope): Promise<Actor> {
-  const teamId =
-    'teamId' in scope
-      ? scope.teamId
-      : sql`(select team_id from ${events} where id = ${scope.eventId})`;
-  const [member] = await db
-    .select({
-      teamId: memberships.teamId,
-      profileId: memberships.profileId,
-      isOrganizer: memberships.isOrganizer,
-    })
+const findMember = perDatabase((db) => {
+  const teamOfEvent = sql`(select team_id from ${events} where id = ${sql.placeholder('eventId')})`;
+  const { teamId, profileId, isOrganizer } = memberships;
+  return db
+    .select({ teamId, profileId, isOrganizer })
     .from(memberships)
     .where(
       and(
-        eq(memberships.userId, userId),
-        eq(memberships.teamId, teamId),
+        eq(memberships.userId, sql.placeholder('userId')),
+        eq(teamId, sql`coalesce(${sql.placeholder('teamId')}::uuid, ${teamOfEvent})`),
         eq(memberships.status, 'active'),
       ),
-    );
+    )
+    .prepare('find_member');
+});
+
+/** A team that one is not in looks the same as one that does not exist. */
+export async function resolveActor({ db }: Context, userId: string, scope: Scope): Promise<Actor> {
+  const [member] = await findMember(db).execute({ userId, teamId: null, eventId: null, ...scope });
   if (!member) throw notFound('teamId' in scope ? 'This team' : 'This event');
   return { userId, ...member };
 }

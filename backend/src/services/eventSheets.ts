@@ -1,6 +1,7 @@
 import type { Category, NoticeKind } from '@turnout/shared';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { perDatabase } from '../db/perDatabase';
 import { memberships, replies, type events, type NoticeDetails } from '../db/schema';
 import type { NewNotice } from './outbox.service';
 
@@ -22,11 +23,24 @@ export const invites = (event: Pick<EventRow, 'groups'>, category: Category): bo
 export const invitedOf = ({ event, members }: EventSheet): Member[] =>
   members.filter((member) => invites(event, member.category));
 
-export function activeMembers(db: Database, teamId: string): Promise<Member[]> {
-  return db
+const membersOfTeam = perDatabase((db) =>
+  db
     .select()
     .from(memberships)
-    .where(and(eq(memberships.teamId, teamId), eq(memberships.status, 'active')));
+    .where(and(eq(memberships.teamId, sql.placeholder('teamId')), eq(memberships.status, 'active')))
+    .prepare('members_of_team'),
+);
+
+const repliesToEvents = perDatabase((db) =>
+  db
+    .select()
+    .from(replies)
+    .where(sql`${replies.eventId} = any(${sql.placeholder('ids')})`)
+    .prepare('replies_to_events'),
+);
+
+export function activeMembers(db: Database, teamId: string): Promise<Member[]> {
+  return membersOfTeam(db).execute({ teamId });
 }
 
 /** Before a write, lock the events in an earlier statement: a lock's own statement reads stale replies. */
@@ -39,10 +53,7 @@ export async function loadSheets(
   const sheets = new Map<string, EventSheet>(
     rows.map((event) => [event.id, { event, members, replies: [] }]),
   );
-  for (const reply of await db
-    .select()
-    .from(replies)
-    .where(inArray(replies.eventId, [...sheets.keys()]))) {
+  for (const reply of await repliesToEvents(db).execute({ ids: [...sheets.keys()] })) {
     sheets.get(reply.eventId)?.replies.push(reply);
   }
   return [...sheets.values()];

@@ -1,5 +1,6 @@
 import { isoIn, type EventDetail, type EventRange, type TeamEvent } from '@turnout/shared';
-import { and, asc, desc, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { perDatabase } from '../db/perDatabase';
 import { acknowledgements, events, memberships, replies, teams } from '../db/schema';
 import { notFound } from '../utils/errors';
 import type { Actor, Context } from './context';
@@ -28,58 +29,85 @@ interface SeenEvent {
 }
 
 /** Events as one person sees them, in one statement. Only their own teams' events can match. */
+const seenEventsQuery = (name: string, where: SQL | undefined, order: SQL) =>
+  perDatabase((db) =>
+    db
+      .select({
+        event: events,
+        team: {
+          name: teams.name,
+          timeZone: teams.timeZone,
+          substitutesAfterRegulars: teams.substitutesAfterRegulars,
+        },
+        me: {
+          profileId: memberships.profileId,
+          name: memberships.name,
+          category: memberships.category,
+          joinedAt: memberships.joinedAt,
+        },
+        reply: replies,
+        acknowledged: acknowledgements.sequence,
+        goingCount: countReplies(sql`r.answer = 'going' and r.waitlist_pos is null`),
+        waitlistCount: countReplies(sql`r.waitlist_pos is not null`),
+        awaitsRegulars,
+      })
+      .from(events)
+      .innerJoin(teams, eq(teams.id, events.teamId))
+      .innerJoin(
+        memberships,
+        and(
+          eq(memberships.teamId, events.teamId),
+          eq(memberships.userId, sql.placeholder('userId')),
+          eq(memberships.status, 'active'),
+        ),
+      )
+      .leftJoin(
+        replies,
+        and(eq(replies.eventId, events.id), eq(replies.profileId, memberships.profileId)),
+      )
+      .leftJoin(
+        acknowledgements,
+        and(
+          eq(acknowledgements.eventId, events.id),
+          eq(acknowledgements.profileId, memberships.profileId),
+        ),
+      )
+      .where(where)
+      .orderBy(order, events.id)
+      .limit(sql.placeholder('limit'))
+      .prepare(name),
+  );
+
+const inRange = and(
+  gt(events.end, sql.placeholder('from')),
+  lte(events.start, sql.placeholder('to')),
+  eq(events.type, sql`coalesce(${sql.placeholder('type')}, ${events.type})`),
+);
+const inTeamRange = and(eq(events.teamId, sql.placeholder('teamId')), inRange);
+
+const QUERIES = {
+  byId: seenEventsQuery(
+    'events_by_id',
+    sql`${events.id} = any(${sql.placeholder('ids')})`,
+    asc(events.start),
+  ),
+  oneTeam: {
+    asc: seenEventsQuery('team_events', inTeamRange, asc(events.start)),
+    desc: seenEventsQuery('team_events_desc', inTeamRange, desc(events.start)),
+  },
+  allTeams: {
+    asc: seenEventsQuery('my_events', inRange, asc(events.start)),
+    desc: seenEventsQuery('my_events_desc', inRange, desc(events.start)),
+  },
+};
+
 async function eventsSeenBy(
   { db, clock }: Context,
-  userId: string,
-  where: SQL | undefined,
-  { order, limit }: Pick<EventRange, 'order' | 'limit'>,
+  query: typeof QUERIES.byId,
+  values: { userId: string; limit: number } & Record<string, unknown>,
 ): Promise<SeenEvent[]> {
   const now = clock.now().getTime();
-  const rows = await db
-    .select({
-      event: events,
-      team: {
-        name: teams.name,
-        timeZone: teams.timeZone,
-        substitutesAfterRegulars: teams.substitutesAfterRegulars,
-      },
-      me: {
-        profileId: memberships.profileId,
-        name: memberships.name,
-        category: memberships.category,
-        joinedAt: memberships.joinedAt,
-      },
-      reply: replies,
-      acknowledged: acknowledgements.sequence,
-      goingCount: countReplies(sql`r.answer = 'going' and r.waitlist_pos is null`),
-      waitlistCount: countReplies(sql`r.waitlist_pos is not null`),
-      awaitsRegulars,
-    })
-    .from(events)
-    .innerJoin(teams, eq(teams.id, events.teamId))
-    .innerJoin(
-      memberships,
-      and(
-        eq(memberships.teamId, events.teamId),
-        eq(memberships.userId, userId),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .leftJoin(
-      replies,
-      and(eq(replies.eventId, events.id), eq(replies.profileId, memberships.profileId)),
-    )
-    .leftJoin(
-      acknowledgements,
-      and(
-        eq(acknowledgements.eventId, events.id),
-        eq(acknowledgements.profileId, memberships.profileId),
-      ),
-    )
-    .where(where)
-    .orderBy((order === 'asc' ? asc : desc)(events.start), events.id)
-    .limit(limit);
-
+  const rows = await query(db).execute(values);
   return rows.map((row) => {
     const { event, team, me } = row;
     const isInvited = invites(event, me.category);
@@ -99,25 +127,24 @@ export async function listEvents(
   range: EventRange,
   teamId?: string,
 ): Promise<TeamEvent[]> {
-  const defaultFrom = range.order === 'asc' ? context.clock.now().getTime() : 0;
-  const where = and(
-    teamId ? eq(events.teamId, teamId) : undefined,
-    gt(events.end, range.from ? Date.parse(range.from) : defaultFrom),
-    range.to ? lte(events.start, Date.parse(range.to)) : undefined,
-    range.type && eq(events.type, range.type),
-  );
-  return (await eventsSeenBy(context, userId, where, range)).map(({ view }) => view);
+  const defaultFrom = range.order === 'asc' ? context.clock.now() : 0;
+  const seen = await eventsSeenBy(context, QUERIES[teamId ? 'oneTeam' : 'allTeams'][range.order], {
+    userId,
+    teamId,
+    from: new Date(range.from ?? defaultFrom).toISOString(),
+    to: range.to ? new Date(range.to).toISOString() : 'infinity',
+    type: range.type ?? null,
+    limit: range.limit,
+  });
+  return seen.map(({ view }) => view);
 }
 
 export async function eventsById(
   context: Context,
-  actor: Actor,
+  { userId }: Actor,
   ids: string[],
 ): Promise<TeamEvent[]> {
-  const seen = await eventsSeenBy(context, actor.userId, inArray(events.id, ids), {
-    order: 'asc',
-    limit: ids.length,
-  });
+  const seen = await eventsSeenBy(context, QUERIES.byId, { userId, ids, limit: ids.length });
   return seen.map(({ view }) => view);
 }
 
@@ -126,8 +153,9 @@ export async function getEvent(
   actor: Actor,
   eventId: string,
 ): Promise<EventDetail> {
-  const [seen] = await eventsSeenBy(context, actor.userId, eq(events.id, eventId), {
-    order: 'asc',
+  const [seen] = await eventsSeenBy(context, QUERIES.byId, {
+    userId: actor.userId,
+    ids: [eventId],
     limit: 1,
   });
   const [sheet] = seen ? await loadSheets(context.db, actor.teamId, [seen.event]) : [];
