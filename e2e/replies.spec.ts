@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, screenshots, test } from './support';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('checks 4 and 5: the third Going waits, and moves up when a place is given up', async ({
+  server,
+  open,
+}) => {
+  const team = await server.team({ members: ['Ann', 'Ben', 'Cat'] });
+  const [ann, ben, cat] = team.members;
+  const event = await team.event({ title: 'Weekly game', type: 'game', limit: 2, place: 'Hall 2' });
+  await ben!.call('setReply', {
+    params: { eventId: event.id, profileId: ben!.profileId },
+    body: { answer: 'going' },
+  });
+  const organizers = await open(team.organizer, `/teams/${team.id}/events/${event.id}`);
+  const anns = await open(ann!, `/teams/${team.id}`);
+  const cats = await open(cat!, `/teams/${team.id}`);
+
+  await button(anns, 'Going').click();
+  await expect(cats.getByText('Full · 2/2')).toBeVisible();
+  await button(cats, 'Going').click();
+  await expect(cats.getByText('Waitlist, 1st')).toBeVisible();
+  await expect(organizers.getByTestId('replies-Waitlist')).toContainText('Cat');
+  await expectAccessible(cats);
+  await screenshots(cats, 'schedule');
+  await expectAccessible(organizers);
+  await screenshots(organizers, 'event');
+
+  await button(anns, 'Not going').click();
+  await button(anns, 'Give up place').click();
+  await expect(cats.getByText('Waitlist, 1st')).toBeHidden();
+  await expect(button(cats, 'Going')).toHaveAttribute('aria-pressed', 'true');
+  await expect(organizers.getByTestId('replies-Going')).toContainText('Cat');
+  await expect(organizers.getByTestId('replies-Not going')).toContainText('Ann');
+});
+
+test('check 8: a cancellation shows at once and is mailed, and can be undone', async ({
+  server,
+  open,
+}) => {
+  const team = await server.team({ members: ['Ann', 'Ben'] });
+  const event = await team.event();
+  const organizers = await open(team.organizer, `/teams/${team.id}/events/${event.id}`);
+  const anns = await open(team.members[0]!, `/teams/${team.id}`);
+  await expect(button(anns, 'Going')).toBeVisible();
+
+  await button(organizers, 'More actions').click();
+  await button(organizers, 'Cancel event').click();
+  await organizers.getByLabel('Reason (optional)').fill('Pitch is flooded');
+  await button(organizers, 'Cancel event').click();
+  await expect(anns.getByText('Canceled', { exact: true })).toBeVisible();
+  await expect(button(anns, 'Going')).toBeHidden();
+  for (const { email } of team.members)
+    expect((await server.inbox.next(email, /cancel/i)).text).toContain('Pitch is flooded');
+
+  await anns.getByRole('link', { name: /Practice/ }).click();
+  await button(anns, 'Got it').click();
+  await expect(button(anns, 'Got it')).toBeHidden();
+
+  await button(organizers, 'More actions').click();
+  await button(organizers, 'Undo cancellation').click();
+  await expect(button(anns, 'Going')).toBeVisible();
+});
