@@ -34,6 +34,16 @@ test('checks 4 and 5: the third Going waits, and moves up when a place is given 
   await expect(button(cats, 'Going')).toHaveAttribute('aria-pressed', 'true');
   await expect(organizers.getByTestId('replies-Going')).toContainText('Cat');
   await expect(organizers.getByTestId('replies-Not going')).toContainText('Ann');
+  expect((await server.inbox.next(cat!.email, /You're in/)).subject).toContain('Weekly game');
+
+  await button(organizers, 'More actions').click();
+  await button(organizers, 'Reply for someone').click();
+  await organizers.getByRole('button', { name: /^Ann/ }).click();
+  await organizers.getByRole('group', { name: 'Answer' }).getByLabel('Maybe').click();
+  await organizers.getByLabel('Note', { exact: true }).fill('Phoned me');
+  await button(organizers, 'Save reply').click();
+  await expect(organizers.getByTestId('replies-Maybe')).toContainText(/Phoned me.*by organizer/);
+  await expect(button(anns, 'Maybe')).toHaveAttribute('aria-pressed', 'true');
 });
 
 test('check 8: a cancellation shows at once and is mailed, and can be undone', async ({
