@@ -103,14 +103,44 @@ test('a canceled event takes no replies until the cancellation is undone', async
 test('a longer season continues the series at its usual time', async () => {
   const { team, list, change } = await sixPractices();
   await change('updateEvent', 5, { start: at('2027-04-13', '17:00') });
+  await change('updateEvent', 4, { title: 'Party' });
   const { seasons } = await team.organizer.call('getTeam', { params: { teamId: team.id } });
   await team.organizer.call('updateSeason', {
     params: { teamId: team.id, seasonId: seasons[0].id },
     body: { end: '2027-04-27', continueSeries: true },
   });
+  expect((await list())[6].title).toBe('Practice');
   expect((await list()).slice(6).map((one) => one.start)).toEqual([
     '2027-04-20T19:00:00+02:00',
     '2027-04-27T19:00:00+02:00',
+  ]);
+});
+
+test('"all future" leaves the start alone when only the end was changed', async () => {
+  const { list, change } = await sixPractices();
+  await change('updateEvent', 4, { start: at('2027-04-06', '17:00') });
+  await change('updateEvent', 3, { scope: 'future', end: at('2027-03-30', '21:00') });
+  expect((await list()).slice(4).map((one) => one.start.slice(11, 16))).toEqual(['17:00', '19:00']);
+});
+
+test('undoing "all future" keeps what was canceled on another occasion', async () => {
+  const { list, change } = await sixPractices();
+  await change('cancelEvent', 4, { reason: 'Hall closed' });
+  server.clock.advance(1000);
+  await change('cancelEvent', 3, { scope: 'future' });
+  await change('restoreEvent', 3, { scope: 'future' });
+  expect((await list()).slice(3).map((one) => one.status)).toEqual([
+    'scheduled',
+    'canceled',
+    'scheduled',
+  ]);
+});
+
+test('the preview names whose replies a change of groups would remove', async () => {
+  const { change, going } = await sixPractices();
+  await going(0);
+  expect((await change('previewEventChange', 0, { groups: ['substitute'] })).uninvited).toEqual([
+    'Ann',
   ]);
 });
 

@@ -73,6 +73,15 @@ export function previewEventChange(
       demoted: revisions.flatMap(({ sheet, demoted }) =>
         demoted.map(({ name }) => ({ ...named(sheet.event), name })),
       ),
+      uninvited: [
+        ...new Set(
+          revisions.flatMap(({ sheet, withdrawn }) =>
+            sheet.members
+              .filter((member) => withdrawn.some((reply) => reply.profileId === member.profileId))
+              .map((member) => member.name),
+          ),
+        ),
+      ],
       leavingSeason: leavingSeason.map(named),
     };
   });
@@ -100,8 +109,13 @@ export async function setEventStatus(
   { scope, ...state }: { scope: EditScope } & Pick<EventRow, 'status' | 'cancelReason'>,
 ): Promise<EventDetail> {
   await changeTeam(context, actor.teamId, async (change) => {
-    const { all } = await lockEvents(change, eventId, scope);
-    const differing = all.filter((event) => event.status !== state.status);
+    const { target, all } = await lockEvents(change, eventId, scope);
+    // An undo leaves alone what was canceled on another occasion.
+    const differing = all.filter(
+      (event) =>
+        event.status !== state.status &&
+        (state.status === 'canceled' || event.changedAt === target.changedAt),
+    );
     await storeRevisions(
       change,
       actor,

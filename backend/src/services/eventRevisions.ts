@@ -1,6 +1,7 @@
 import {
   armReminder,
   NO_REMINDER,
+  reminderTime,
   sameTimes,
   type EditScope,
   type NoticeKind,
@@ -75,7 +76,8 @@ export async function planRevisions(
     if (event.status === 'canceled') event = { ...event, ...NO_REMINDER };
     else if (
       kind ||
-      (event.reminderOffsetMin !== before.reminderOffsetMin && event.remindedAt === null)
+      (event.reminderOffsetMin !== before.reminderOffsetMin &&
+        (event.remindedAt === null || reminderTime(event.meetAt, event.reminderOffsetMin) > now))
     ) {
       event = { ...event, ...armReminder(event, news !== null && isAnnounced, now) };
     }

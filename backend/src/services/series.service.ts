@@ -22,10 +22,16 @@ import { storeNotices } from './outbox.service';
 import { eventsById } from './schedule.service';
 import { changeTeam, type TeamChangeScope } from './teamChange';
 
-type Pattern = Pick<
-  EventRow,
-  'seriesId' | 'type' | 'title' | 'place' | 'limit' | 'groups' | 'reminderOffsetMin'
->;
+const PATTERN_FIELDS = [
+  'seriesId',
+  'type',
+  'title',
+  'place',
+  'limit',
+  'groups',
+  'reminderOffsetMin',
+] as const;
+type Pattern = Pick<EventRow, (typeof PATTERN_FIELDS)[number]>;
 
 function draftEvent(teamId: string, pattern: Pattern, times: EventTimes): EventRow {
   const fresh = {
@@ -87,11 +93,15 @@ export async function createEvents(
   return eventsById(context, actor, ids);
 }
 
-/** The latest occurrence that was not moved by itself. */
+/** The latest occurrence that was not edited by itself. */
 function usualOccurrence(latestFirst: EventRow[], zone: string): EventRow | undefined {
   const followsTheOneBefore = (event: EventRow, index: number): boolean => {
     const before = latestFirst[index + 1];
-    return before !== undefined && sameTimes(daysLater(before, 7, zone), event);
+    return (
+      before !== undefined &&
+      sameTimes(daysLater(before, 7, zone), event) &&
+      PATTERN_FIELDS.every((field) => String(before[field]) === String(event[field]))
+    );
   };
   return latestFirst.find(followsTheOneBefore) ?? latestFirst[0];
 }

@@ -38,8 +38,15 @@ export function followMove(
   move: { from: EventTimes; to: EventTimes },
   zone: string,
 ): EventTimes {
+  const { from, to } = move;
+  if (to.start === from.start) {
+    // The start was not changed, so each occurrence keeps its own.
+    const follow = (field: 'meetAt' | 'end'): number =>
+      to[field] === from[field] ? occurrence[field] : occurrence.start + to[field] - to.start;
+    return { start: occurrence.start, meetAt: follow('meetAt'), end: follow('end') };
+  }
   const dayOf = (times: EventTimes): number => Math.floor(wallClockMs(times.start, zone) / DAY_MS);
-  return daysLater(move.to, dayOf(occurrence) - dayOf(move.from), zone);
+  return daysLater(to, dayOf(occurrence) - dayOf(from), zone);
 }
 
 export const sameTimes = (a: EventTimes, b: EventTimes): boolean =>

@@ -81,6 +81,8 @@ export const eventChangePreviewSchema = z.object({
   isReschedule: z.boolean(),
   /** Who would lose a place to a lower limit. */
   demoted: z.array(z.object({ eventId: idField, start: z.string(), name: z.string() })),
+  /** Whose replies would be removed, because their group is no longer invited. */
+  uninvited: z.array(z.string()),
   /** Occurrences that the new day would push out of the season. They keep their old time. */
   leavingSeason: z.array(z.object({ eventId: idField, start: z.string() })),
 });

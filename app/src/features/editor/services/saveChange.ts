@@ -10,13 +10,23 @@ function listOf(items: string[]): string {
   return items.slice(0, MOST_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
 }
 
-function warningsOf({ demoted, leavingSeason, eventCount }: EventChangePreview): string[] {
+function warningsOf({
+  demoted,
+  uninvited,
+  leavingSeason,
+  eventCount,
+}: EventChangePreview): string[] {
   const warnings = [];
   if (demoted.length) {
     const names = demoted.map(({ name, start }) =>
       eventCount > 1 ? `${name} (${formatDay(start)})` : name,
     );
     warnings.push(`${listOf(names)} would lose a place and move to the waitlist.`);
+  }
+  if (uninvited.length) {
+    warnings.push(
+      `${listOf(uninvited)} would no longer be invited. Their replies would be removed, and they are not told.`,
+    );
   }
   if (leavingSeason.length) {
     const days = listOf(leavingSeason.map(({ start }) => formatDay(start)));

@@ -6,7 +6,7 @@ import {
   SPORTS,
   type Member,
 } from '@turnout/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Checkbox,
   Field,
@@ -30,10 +30,17 @@ const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LAB
 export function EditMemberSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const team = useTeam();
   const { profileId, role, category, note, isOrganizer } = member;
+  const [initial] = useState({ role, category, note, isOrganizer });
   const form = useForm({
     schema: calls.updateMember.body,
-    initial: { role, category, note, isOrganizer },
-    async onSubmit(body) {
+    initial,
+    async onSubmit(values) {
+      // Only what was changed here, so that another organizer's edit is not undone.
+      const body = Object.fromEntries(
+        Object.entries(values).filter(
+          ([name, value]) => value !== initial[name as keyof typeof initial],
+        ),
+      );
       await api('updateMember', { params: { teamId: team.id, profileId }, body });
       await refreshTeam(team.id);
       onClose();

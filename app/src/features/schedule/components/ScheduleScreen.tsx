@@ -33,6 +33,7 @@ export function ScheduleScreen(): ReactElement {
   // A day earlier in UTC covers the day's start in any zone; the surplus is dropped below.
   const events = useEvents(team.id, {
     limit,
+    type,
     from: day ? `${shiftDate(day, -1)}T00:00:00Z` : undefined,
   });
   const shown = events.data?.filter(
