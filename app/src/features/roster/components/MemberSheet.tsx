@@ -65,6 +65,8 @@ function MemberFacts({ role, category, isOrganizer, phone, email, note }: Member
 export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const team = useTeam();
   const [isEditing, setIsEditing] = useState(false);
+  if (isEditing) return <EditMemberSheet member={member} onClose={() => setIsEditing(false)} />;
+
   const footer = team.isOrganizer && (
     <>
       <Button label="Edit" onPress={() => setIsEditing(true)} />
@@ -74,7 +76,6 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
   return (
     <Sheet title={member.name} footer={footer} onClose={onClose}>
       <MemberFacts {...member} />
-      {isEditing && <EditMemberSheet member={member} onClose={() => setIsEditing(false)} />}
     </Sheet>
   );
 }
