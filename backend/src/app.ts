@@ -20,6 +20,7 @@ import { apiHeaders, pageHeaders } from './middleware/securityHeaders';
 import { createApiRouter } from './routes/api';
 import { createAppLinksRouter } from './routes/appLinks.routes';
 import { health } from './routes/health.routes';
+import { createReplyPageRouter } from './routes/replyPage.routes';
 import { createWebRouter } from './routes/web.routes';
 import type { Context } from './services/context';
 import { loadSecrets } from './services/secrets.service';
@@ -64,6 +65,7 @@ function mountRoutes(app: Express, context: Context, pages?: RequestHandler): vo
 
   app.use(pageHeaders(settings.publicUrl), limit(REQUESTS_PER_MINUTE.pages));
   app.use('/.well-known', createAppLinksRouter(settings));
+  app.use('/r', createReplyPageRouter(context));
   if (pages) app.use(pages);
   app.use(createWebRouter(WEB_DIR));
   app.use(errorHandler(context.log));

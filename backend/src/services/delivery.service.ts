@@ -5,6 +5,7 @@ import { MailRefusedError } from '../gateways/mail';
 import { SMTP_CONNECTIONS } from '../gateways/smtpMail';
 import type { Context } from './context';
 import { findNotices } from './noticeRows';
+import { replyTokensFor } from './notices.service';
 import { noticeMail } from '../views/noticeMail';
 
 type Claim = typeof notices.$inferSelect;
@@ -47,7 +48,11 @@ async function send(context: Context, claim: Claim): Promise<Partial<Claim>> {
       await context.push.send(claim.userId, { id: claim.id, teamId: claim.teamId });
       pushedAt = now;
     }
-    await context.mail.send(noticeMail(notice, context.settings.publicUrl));
+    const isAnswerable = notice.isInvited && notice.kind !== 'cancellation';
+    const tokens = await replyTokensFor(context.db, claim.userId, isAnswerable ? [notice] : []);
+    await context.mail.send(
+      noticeMail(notice, context.settings.publicUrl, tokens.get(notice.event.id)),
+    );
     return { pushedAt, dueAt: null, mailOutcome: 'sent' };
   } catch (err) {
     if (err instanceof MailRefusedError) {

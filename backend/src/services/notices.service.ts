@@ -9,7 +9,7 @@ import type { Context } from './context';
 import { findInvitees, findNotices, type InviteeRow } from './noticeRows';
 
 /** The reply token of each row, by its event. One is made the first time that it is needed. */
-async function replyTokensFor(
+export async function replyTokensFor(
   db: Database,
   userId: string,
   rows: InviteeRow[],

@@ -6,6 +6,7 @@ import { secrets } from '../db/schema';
 export interface Secrets {
   accessTokens: KeyObject;
   signInCodes: KeyObject;
+  replyBrowsers: KeyObject;
 }
 
 async function loadSecret(db: Database, name: keyof Secrets): Promise<KeyObject> {
@@ -23,5 +24,6 @@ export async function loadSecrets(db: Database): Promise<Secrets> {
   return {
     accessTokens: await loadSecret(db, 'accessTokens'),
     signInCodes: await loadSecret(db, 'signInCodes'),
+    replyBrowsers: await loadSecret(db, 'replyBrowsers'),
   };
 }

@@ -48,7 +48,7 @@ const dayIn = (instant: number, zone: string): string =>
 const timeIn = (instant: number, zone: string): string =>
   timeFormat.format(wallClockMs(instant, zone));
 
-function whenAndWhere(event: TimesAndPlace, zone: string): string {
+export function whenAndWhere(event: TimesAndPlace, zone: string): string {
   const { start, meetAt, end, place } = event;
   const endDay = dayIn(end, zone) === dayIn(start, zone) ? '' : `${dayIn(end, zone)}, `;
   return [
