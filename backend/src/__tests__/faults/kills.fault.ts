@@ -9,6 +9,13 @@ const KILLS = Number(process.env.KILLS ?? 50);
 const PLACES = 4;
 const NAMES = Array.from({ length: 10 }, (_name, index) => `Player ${index}`);
 
+/** Makes a process start five minutes from now, by its `new Date()`. */
+const LATER = `--import=data:text/javascript,${encodeURIComponent(`
+  globalThis.Date = new Proxy(Date, {
+    construct: (Real, args) => new Real(...(args.length ? args : [Real.now() + 300_000])),
+  });
+`)}`;
+
 /** One person's replies. Each carries its number as its note, which tells what the server kept. */
 interface Ledger {
   user: TestUser;
@@ -91,6 +98,10 @@ test.each(['embedded', 'PostgreSQL'])(
       expect(going.length - positions.length).toBe(Math.min(PLACES, going.length));
       expect(positions).toEqual(positions.map((_position, index) => index + 1));
     }
+
+    // A dead server's claim on a notice lapses after two minutes, which this spares the test.
+    await end(server);
+    await site.serve({ NODE_OPTIONS: LATER });
 
     const missing = () =>
       team.members.flatMap(({ email }) =>
