@@ -101,6 +101,8 @@ test("hashed files are cached for good, a screen's address gives the app, a lost
     ]);
     expect(await get('/teams/1/roster?a=b')).toEqual([200, 'no-cache', '<title>Turnout</title>']);
     expect((await get('/_expo/gone.js'))[0]).toBe(404);
+    fs.rmSync(path.join(webDir, '_expo/a1.js.gz'));
+    expect(await get('/_expo/a1.js')).toEqual([404, null, 'There is nothing at this address.']);
   } finally {
     web.close();
     fs.rmSync(webDir, { recursive: true });

@@ -31,6 +31,8 @@ export function createWebRouter(webDir: string): Router {
       files(request, response, next);
     })
     .use((_request, response) => {
+      // Left behind when a compressed file has gone since the start, as during a rebuild.
+      response.removeHeader('Content-Encoding');
       response.status(404).type('text').send('There is nothing at this address.');
     });
 }
