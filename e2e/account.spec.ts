@@ -18,7 +18,7 @@ test('check 1: a new person signs in, creates "Tuesday Futsal" and is its organi
   await look(page, 'sign-in');
   await page.keyboard.press('Enter');
   const { subject } = await server.inbox.next('nina@example.org');
-  await page.getByLabel('Code').fill(/\d{6}/.exec(subject)![0]);
+  await page.getByLabel('Code', { exact: true }).fill(/\d{6}/.exec(subject)![0]);
   await look(page, 'code');
   await press(page, 'Sign in');
   await page.getByLabel('Your name').fill('Nina Novak');

@@ -14,6 +14,7 @@ export { expectAccessible, PHONE, screenshots, WIDE } from './looks';
 
 /** Where the web app keeps its session. */
 const SESSION_KEY = 'turnout.session';
+const OWNER_KEY = 'turnout.owner';
 
 /** Opens `path` in a browser of its own, signed in as `user` or, with null, signed out. */
 export type Open = (
@@ -50,7 +51,10 @@ export const test = base.extend<{ open: Open; realTime: void }, { server: TestSe
 
     await use(async (user, path = '/', options = {}) => {
       const localStorage = user
-        ? [{ name: SESSION_KEY, value: JSON.stringify(await server.openSession(user.email)) }]
+        ? [
+            { name: SESSION_KEY, value: JSON.stringify(await server.openSession(user.email)) },
+            { name: OWNER_KEY, value: JSON.stringify(user.id) },
+          ]
         : [];
       const context = await browser.newContext({
         storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },

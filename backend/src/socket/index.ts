@@ -20,11 +20,7 @@ export function createRealtime(io: Server): RealtimeGateway {
     toTeam: (teamId, name, payload) => void io.to(teamId).emit<string>(name, payload),
     toMember: (teamId, userId, name, payload) =>
       void io.to(memberRoom(teamId, userId)).emit<string>(name, payload),
-    expel(teamId, userId) {
-      const sockets = io.in(memberRoom(teamId, userId));
-      sockets.emit('team:left', { teamId });
-      sockets.disconnectSockets();
-    },
+    expel: (teamId, userId) => void io.to(memberRoom(teamId, userId)).emit('team:left', { teamId }),
   };
 }
 
@@ -41,6 +37,10 @@ export function serveSockets(io: Server, context: Context): void {
         expiresAt - context.clock.now().getTime(),
       ).unref();
       socket.on('disconnect', () => clearTimeout(expiry));
+      // Tied to the message, since a separate order to disconnect can overtake it between processes.
+      socket.onAnyOutgoing((name) => {
+        if (name === 'team:left') setImmediate(() => socket.disconnect());
+      });
       next();
     } catch (error) {
       if (!(error instanceof Refusal)) context.log.error({ err: error }, 'A socket was refused');
