@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import { acknowledgements, events, memberships, users } from '../db/schema';
 import { wholeRow } from '../db/upsert';
 import type { Actor, Context } from './context';
+import { activeRosterOf } from './members.service';
 
 /** Records that a player knows of these events as they stand. */
 export async function acknowledge(
@@ -60,7 +61,7 @@ export async function listAcknowledgements(
         eq(acknowledgements.profileId, memberships.profileId),
       ),
     )
-    .where(and(eq(memberships.teamId, actor.teamId), eq(memberships.status, 'active')))
+    .where(activeRosterOf(actor.teamId))
     .orderBy(memberships.name);
   return rows.map(({ phone, ...row }) => ({
     ...row,

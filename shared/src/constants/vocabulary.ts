@@ -34,12 +34,6 @@ export const EVENT_TYPE_LABELS: Record<EventType, string> = {
 export const EVENT_STATUSES = ['scheduled', 'canceled'] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
-export const ATTENDANCE_RESULTS = ['present', 'absent', 'excused'] as const;
-export type AttendanceResult = (typeof ATTENDANCE_RESULTS)[number];
-
-export const THREAD_KINDS = ['team', 'selected', 'event'] as const;
-export type ThreadKind = (typeof THREAD_KINDS)[number];
-
 export const NOTICE_KINDS = [
   'invitation',
   'reminder',
